@@ -1,0 +1,87 @@
+import { create, isAxiosError, type AxiosResponse } from 'axios';
+import * as v from 'valibot';
+import { REQUEST_TIMEOUT_MS } from '../config/limits';
+import { Failure, failureForStatus } from '../types/errors';
+import type { ServerLink } from '../types/link';
+import { ErrorBodySchema } from '../types/wire';
+
+export type Endpoint<Reply = unknown> = {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** May hold `{id}`. */
+  path: string;
+  reply: v.GenericSchema<unknown, Reply>;
+  isPublic?: boolean;
+};
+
+type Request = {
+  id?: string;
+  query?: Record<string, string | undefined>;
+  body?: object;
+  idempotencyKey?: string;
+};
+
+export type Http = <Reply>(endpoint: Endpoint<Reply>, request: Request) => Promise<Reply>;
+
+export function createHttp(link: ServerLink): Http {
+  const client = create({ baseURL: link.address, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  let readsResumeAt = 0;
+
+  async function exchange(endpoint: Endpoint, request: Request, accessToken?: string): Promise<AxiosResponse<unknown>> {
+    try {
+      const response = await client.request<unknown>({
+        method: endpoint.method,
+        url: endpoint.path.replace('{id}', () => encodeURIComponent(request.id ?? '')),
+        params: request.query,
+        data: request.body,
+        headers: {
+          'Accept-Language': link.language(),
+          Authorization: accessToken && `Bearer ${accessToken}`,
+          'Idempotency-Key': request.idempotencyKey,
+          // The phone's own HTTP cache would keep replies on disk, unencrypted.
+          'Cache-Control': 'no-store',
+        },
+      });
+      link.reportAnswered(true);
+      return response;
+    } catch (error) {
+      link.reportAnswered(false);
+      // Axios's error holds the token and the body, so it ends here.
+      throw new Failure(isAxiosError(error) && error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
+    }
+  }
+
+  async function send<Reply>(endpoint: Endpoint<Reply>, request: Request, accessToken?: string): Promise<Reply> {
+    const waitMs = readsResumeAt - Date.now();
+    if (endpoint.method === 'GET' && waitMs > 0) throw new Failure('busy', { retryAfterMs: waitMs });
+
+    const { status, data, headers } = await exchange(endpoint, request, accessToken);
+    if (status >= 200 && status < 300) return parseReply(endpoint.reply, data);
+
+    const retryAfterMs = readRetryAfter(headers['retry-after']);
+    const serverMessage = v.is(ErrorBodySchema, data) ? data.message : undefined;
+    const failure = failureForStatus(status, { serverMessage, retryAfterMs });
+    if (failure.kind === 'busy' && retryAfterMs) readsResumeAt = Date.now() + retryAfterMs;
+    throw failure;
+  }
+
+  return (endpoint, request) =>
+    endpoint.isPublic ? send(endpoint, request) : link.withToken((token) => send(endpoint, request, token));
+}
+
+function parseReply<Reply>(schema: v.GenericSchema<unknown, Reply>, data: unknown): Reply {
+  const result = v.safeParse(schema, data);
+  if (result.success) return result.output;
+  const fields = result.issues.map((issue) => {
+    const path = v.getDotPath(issue)?.replace(/\.\d+/g, '[]') ?? '(body)';
+    const expected = issue.kind === 'schema' ? issue.expected : issue.type.replaceAll('_', ' ');
+    return `${path}: ${issue.input === undefined ? 'missing' : `expected ${expected}`}`;
+  });
+  throw new Failure('malformed', { fields: [...new Set(fields)] });
+}
+
+/** The header holds either seconds or a date. */
+function readRetryAfter(header: unknown): number | undefined {
+  if (typeof header !== 'string') return undefined;
+  const waitMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return Number.isNaN(waitMs) ? undefined : Math.max(0, waitMs);
+}

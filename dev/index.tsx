@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { dateOf, dayOf } from '../src/domain/days';
+import { createPhoneDevice } from '../src/lib/phone/device';
+import type { AppServices } from '../src/services/appServices';
+import { connectOverHttp } from '../src/services/httpSystem';
+import type { Day } from '../src/types/wire';
+import { createBrowserDevice } from './browser/device';
+import { DemoLogins } from './DemoLogins';
+
+/** The real time of day, on another day. */
+function nowOn(day: Day): Date {
+  const now = new Date();
+  return new Date(now.getTime() + dateOf(day).getTime() - dateOf(dayOf(now)).getTime());
+}
+
+// Metro runs a module only when it is first used, so a browser never loads the phone's.
+const device = Platform.OS === 'web' ? createBrowserDevice() : createPhoneDevice();
+const today = process.env.EXPO_PUBLIC_DEV_TODAY;
+const companyServer = process.env.EXPO_PUBLIC_API_URL;
+
+const services: AppServices = {
+  device: today ? { ...device, now: () => nowOn(today) } : device,
+  serverAddress: process.env.EXPO_PUBLIC_DEV_API_URL || companyServer || '/api',
+  connect: connectOverHttp,
+  SignInFooter: companyServer ? undefined : DemoLogins,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -66,6 +66,7 @@ export const APP_CONFIG: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: palettes.dark.page },
       },
     ],
+    ['./plugins/withAndroidAccent.ts', { light: palettes.light.accent, dark: palettes.dark.accent }],
     './plugins/withPrivateAndroidData.ts',
   ],
 };

@@ -1,5 +1,6 @@
 // Lets this file import TypeScript.
 import 'tsx/cjs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { APP_CONFIG } from '../app.config';
 
@@ -12,5 +13,5 @@ export default {
   version,
   userInterfaceStyle,
   platforms: ['web', 'ios', 'android'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: join(__dirname, '../assets/favicon.png') },
 } satisfies ExpoConfig;

@@ -12,13 +12,13 @@ const NO_BACKGROUND_NETWORKING = [
 ];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH is ${CHROMIUM_PATH}, but there is no such file.`);
-    return CHROMIUM_PATH;
+  const chosen = process.env.CHROMIUM_PATH;
+  if (chosen) {
+    if (!existsSync(chosen)) throw new Error(`CHROMIUM_PATH is ${chosen}, but there is no such file.`);
+    return chosen;
   }
 
-  const folders: string[] = PATH.split(delimiter);
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   const found = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command))).find(existsSync);
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to Chromium or Chrome.');
   return found;

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import { dateOf, dayOf } from '../src/domain/days';
-import { createPhoneDevice } from '../src/lib/phone/device';
+import type * as Phone from '../src/lib/phone/device';
 import type { AppServices } from '../src/services/appServices';
 import { connectOverHttp } from '../src/services/httpSystem';
 import type { Day } from '../src/types/wire';
@@ -15,8 +15,11 @@ function nowOn(day: Day): Date {
   return new Date(now.getTime() + dateOf(day).getTime() - dateOf(dayOf(now)).getTime());
 }
 
-// Metro runs a module only when it is first used, so a browser never loads the phone's.
-const device = Platform.OS === 'web' ? createBrowserDevice() : createPhoneDevice();
+const device =
+  Platform.OS === 'web'
+    ? createBrowserDevice()
+    : // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would put it in the browser's bundle.
+      (require('../src/lib/phone/device') as typeof Phone).createPhoneDevice();
 const today = process.env.EXPO_PUBLIC_DEV_TODAY;
 const companyServer = process.env.EXPO_PUBLIC_API_URL;
 

@@ -12,7 +12,7 @@ const ASSETS = join(__dirname, '..', 'assets');
 const { light, dark } = palettes;
 
 /** Android's launchers may crop an icon to a circle 66/108 as wide. */
-const LAUNCHER_LAYER = { pixels: 1024, markShare: 0.5, color: light.onPrimary };
+const LAUNCHER_LAYER = { pixels: 1024, markShare: 0.45, color: light.onPrimary };
 const SPLASH = { pixels: 1024, markShare: 1 };
 
 const PICTURES: Picture[] = [

@@ -68,6 +68,7 @@ export const APP_CONFIG: ExpoConfig = {
     ],
     ['./plugins/withAndroidAccent.ts', { light: palettes.light.accent, dark: palettes.dark.accent }],
     './plugins/withPrivateAndroidData.ts',
+    './plugins/withSafeNetworking.ts',
   ],
 };
 

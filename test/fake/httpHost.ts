@@ -12,7 +12,16 @@ export type Address = { port?: number; host?: string };
 export type RunningServer = { origin: string; apiUrl: string; close(): Promise<void> };
 
 export const API_PATH = '/api';
-const LOOPBACK = '127.0.0.1';
+export const LOOPBACK = '127.0.0.1';
+/** What the app's client sends. */
+export const REQUEST_HEADERS = [
+  'Accept',
+  'Accept-Language',
+  'Authorization',
+  'Cache-Control',
+  'Content-Type',
+  'Idempotency-Key',
+];
 
 /** Hosts an API that pages on this computer may call. The fake and the dev proxy each add their routes to it. */
 export async function hostApi(
@@ -25,7 +34,7 @@ export async function hostApi(
     `${API_PATH}/*`,
     cors({
       origin: (origin) => (isOwn(origin) ? origin : null),
-      allowHeaders: ['Accept-Language', 'Authorization', 'Cache-Control', 'Content-Type', 'Idempotency-Key'],
+      allowHeaders: REQUEST_HEADERS,
       exposeHeaders: ['Retry-After', 'Server-Timing'],
       maxAge: 600,
     }),

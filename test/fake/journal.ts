@@ -1,3 +1,5 @@
+import { foldAll, matcherFor } from '../../src/domain/search';
+import { isBlank } from '../../src/domain/text';
 import type { JournalApi } from '../../src/services/companySystem';
 import type { EntryFilter, EntryStatus } from '../../src/types/journal';
 import { openBooks, type Caller } from './caller';
@@ -12,12 +14,12 @@ import type { Books, StoredEntry } from './world';
 
 type Opened = { books: Books; entry: StoredEntry };
 
-function matcherFor(filter: EntryFilter): (entry: StoredEntry) => boolean {
-  const sought = filter.q?.trim().toLowerCase();
-  return ({ status, date, number, memo }) =>
-    (!filter.status || status === filter.status) &&
-    isWithin(date, filter) &&
-    (!sought || `${number ?? ''} ${memo}`.toLowerCase().includes(sought));
+function applyFilter(entries: StoredEntry[], filter: EntryFilter): StoredEntry[] {
+  const kept = entries.filter(({ status, date }) => status === (filter.status ?? status) && isWithin(date, filter));
+  const matches = matcherFor(filter.q ?? '');
+  if (!matches) return kept;
+  const texts = foldAll(kept.map(({ number, memo }) => `${number ?? ''} ${memo}`));
+  return kept.filter((_, index) => matches(texts[index] ?? ''));
 }
 
 export function journalHandlers(caller: Caller): Handlers<JournalApi> {
@@ -48,7 +50,7 @@ export function journalHandlers(caller: Caller): Handlers<JournalApi> {
 
   return {
     listEntries(companyId, filter, cursor) {
-      const matches = openBooks(caller, companyId).entries.filter(matcherFor(filter));
+      const matches = applyFilter(openBooks(caller, companyId).entries, filter);
       const { items, nextCursor } = pageOf(matches, newestFirst, caller.pageSize, cursor);
       return { items: items.map((entry) => toEntry(caller, entry)), nextCursor };
     },
@@ -75,7 +77,7 @@ export function journalHandlers(caller: Caller): Handlers<JournalApi> {
     approveEntry: (companyId, id) => detailOf(act(openAsApprover(companyId, id), 'approved')),
     rejectEntry(companyId, id, reason) {
       const opened = openAsApprover(companyId, id);
-      refuseUnless(reason.trim(), 422, MESSAGES.reasonRequired);
+      refuseUnless(!isBlank(reason), 422, MESSAGES.reasonRequired);
       checkText(reason);
       return detailOf(act(opened, 'rejected', reason.trim()));
     },

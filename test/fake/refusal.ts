@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { MAX_TEXT_LENGTH } from '../../src/config/limits';
 import { dateOf, dayOf } from '../../src/domain/days';
+import { isTooLong } from '../../src/domain/text';
 import { DaySchema, type Day } from '../../src/types/wire';
 import { MESSAGES } from './wording';
 import type { Bilingual } from './world';
@@ -28,7 +28,7 @@ export function findOrRefuse<Item extends { id: string }>(items: readonly Item[]
 }
 
 export function checkText(text: string): void {
-  refuseUnless([...text].length <= MAX_TEXT_LENGTH, 422, MESSAGES.textTooLong);
+  refuseUnless(!isTooLong(text), 422, MESSAGES.textTooLong);
 }
 
 /** The pattern alone lets 31 February through. */

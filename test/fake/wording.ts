@@ -1,15 +1,12 @@
 import { MAX_AMOUNT_DIGITS, MAX_ENTRY_LINES, MAX_TEXT_LENGTH } from '../../src/config/limits';
+import { localiseDigits } from '../../src/domain/digits';
 import type { EntryEvent } from '../../src/types/journal';
 import type { Day } from '../../src/types/wire';
 import type { Bilingual, StoredEntry } from './world';
 
 export const bilingual = (en: string, ar: string): Bilingual => ({ en, ar });
 
-export function arabicDigits(value: number | string): string {
-  return String(value)
-    .replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)))
-    .replace('.', '٫');
-}
+export const arabicDigits = (value: number | string): string => localiseDigits(String(value), 'ar').replace('.', '٫');
 
 export const BACK_OFFICE_NAME = bilingual('Back office', 'الإدارة المالية');
 

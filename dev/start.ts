@@ -33,6 +33,8 @@ async function runExpo({ lan, today = '' }: DevOptions, port: number, apiUrl: st
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Otherwise Expo writes a tsconfig.json of its own into dev/.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Otherwise Expo downloads a DevTools shell and advertises itself on the network.
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_DEV_API_URL: apiUrl,

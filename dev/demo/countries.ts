@@ -53,7 +53,7 @@ export const KUWAIT: Country = {
   vatRate: 0,
   paysZakat: false,
   socialInsurance: { name: bilingual('PIFSS', 'التأمينات الاجتماعية'), employeeRate: 0.105, employerRate: 0.115 },
-  costShare: 0.71,
+  costShare: 0.7,
   dividend: 0,
   bankLoan: 900_000,
   writesArabic: false,

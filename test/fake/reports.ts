@@ -1,7 +1,7 @@
+import { shiftDay } from '../../src/domain/days';
 import type { AccountType } from '../../src/types/accounts';
 import type { BalanceSheet, CashFlow, IncomeStatement, Section, TrialBalance } from '../../src/types/reports';
 import type { Day, OpenRange } from '../../src/types/wire';
-import { shiftDay } from '../../src/domain/days';
 import { arrangeAsTree, rollUp, withAncestors } from './accountTree';
 import { balancesIn, balancesOf, inNaturalSign, postedIn, totalsIn, type Balances } from './balances';
 import type { Books, StoredAccount } from './world';

@@ -65,6 +65,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescript.configs.strict.map(({ rules }) => rules)),
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       '@typescript-eslint/array-type': 'off',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -31,6 +31,8 @@ export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day => dayOf(lastDayOfMonth(dateOf(firstDayOf(month))));
 export const isMonthEnd = (day: Day): boolean => day === lastDayOf(monthOf(day));
 
+export const compareDays = (a: Day, b: Day): number => Number(a > b) - Number(a < b);
+
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => dateOf(day).getDay();
 

@@ -1,6 +1,7 @@
 import type { LeaveBalance, LeaveInput, LeaveRequest } from '../types/selfService';
-import type { Company } from '../types/session';
-import { daysBetween, weekdayOf } from './days';
+import type { Company, Holiday } from '../types/session';
+import type { Day, DayRange } from '../types/wire';
+import { compareDays, daysBetween, weekdayOf } from './days';
 
 type Calendar = Pick<Company, 'weekendDays' | 'holidays'>;
 type LeaveSpan = Pick<LeaveInput, 'startDate' | 'endDate' | 'halfDay'>;
@@ -42,6 +43,18 @@ export function findOverlap(span: LeaveSpan, requests: readonly LeaveRequest[]):
     ({ status, startDate, endDate }) =>
       (status === 'pending' || status === 'approved') && startDate <= span.endDate && endDate >= span.startDate,
   );
+}
+
+/** Days in a row with one name are one holiday. */
+export function upcomingHolidays({ holidays }: Calendar, today: Day): { holiday: Holiday; range: DayRange }[] {
+  const runs: { holiday: Holiday; range: DayRange }[] = [];
+  const ahead = (holidays ?? []).filter(({ date }) => date >= today).sort((a, b) => compareDays(a.date, b.date));
+  for (const holiday of ahead) {
+    const run = runs.at(-1);
+    if (run?.holiday.name === holiday.name && daysBetween(run.range.to, holiday.date) <= 1) run.range.to = holiday.date;
+    else runs.push({ holiday, range: { from: holiday.date, to: holiday.date } });
+  }
+  return runs;
 }
 
 export const canWithdraw = ({ status }: LeaveRequest): boolean => status === 'pending';

@@ -11,6 +11,10 @@ export type FailureKind =
   | 'server'
   /** An answer came, and it does not fit the contract. */
   | 'malformed'
+  /** A write was sent, and nothing proves that it was stored or that it was not. */
+  | 'unconfirmed'
+  /** A create that was never confirmed is not on the server. Only the user may choose to send it again. */
+  | 'notArrived'
   /** The phone could not keep something that it must keep before it goes on. */
   | 'storage';
 

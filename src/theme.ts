@@ -61,5 +61,6 @@ export type TypeSize = keyof typeof typeSizes;
 export const LINE_HEIGHT = 1.55;
 export const fontFamilies = { regular: 'IBMPlexSansArabic-Regular', bold: 'IBMPlexSansArabic-SemiBold' };
 
-export const sizes = { touch: 44, input: 48, icon: 20, smallIcon: 16, page: 720, sheet: 560, tablet: 768 };
+export const sizes = { touch: 44, input: 48, icon: 20, smallIcon: 16, pane: 380, page: 720, sheet: 560, tablet: 768 };
 export const CARD_SHADOW = '0 1px 3px #1118270A';
+export const FLOATING_SHADOW = '0 4px 12px #11182740';

@@ -1,0 +1,34 @@
+import { useLook, type Ink } from '../context/LookContext';
+import { useWorkspace } from '../context/WorkspaceContext';
+import type { Minor } from '../domain/money';
+import { sizes, space, typeSizes, type TypeSize } from '../theme';
+import { Text } from './Text';
+
+type Props = {
+  minor: Minor;
+  size?: TypeSize;
+  bold?: boolean;
+  color?: Ink;
+  align?: 'start' | 'end';
+  withPlus?: boolean;
+  /** Width inside the card that something else always takes on the amount's line. */
+  beside?: number;
+};
+
+/** The width of the font's widest digit, as a share of its size. */
+const CHARACTER_WIDTH = 0.56;
+const PAGE_AND_CARD_PADDING = 4 * space.md + 2;
+
+/** Never cut or wrapped: an amount that even its own line cannot hold is drawn smaller. */
+export function Amount({ minor, size = 'small', bold = true, color, align = 'end', withPlus, beside = 0 }: Props) {
+  const { format, windowWidth, fontScale } = useLook();
+  const text = format.amount(minor, useWorkspace().company, { withPlus });
+  const room = Math.min(windowWidth, sizes.pane) - PAGE_AND_CARD_PADDING - beside;
+  const fontSize = room / (text.length * CHARACTER_WIDTH * fontScale);
+
+  return (
+    <Text size={size} bold={bold} color={color} align={align} style={fontSize < typeSizes[size] && { fontSize }}>
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,27 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { MAX_SEARCH_LENGTH } from '../config/limits';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+type Props = { label: string; placeholder: string; value: string; onChange(text: string): void; autoFocus?: boolean };
+
+export function SearchField({ label, onChange, ...rest }: Props) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      icon={Search}
+      aria-label={label}
+      onChangeText={onChange}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      accessory={
+        rest.value !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />
+      }
+      {...rest}
+    />
+  );
+}

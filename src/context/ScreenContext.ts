@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+/** Whether this is the screen that the user is looking at. A sheet always is. */
+export const ScreenFocusContext = createContext(true);
+
+/** Tells the screen's banner when some data on show was fetched. Returns the function that takes it back. */
+export const DataTimeContext = createContext<((fetchedAt: number) => () => void) | null>(null);
+
+/** Tells the app that a sheet is over it. Returns the function that takes it back. */
+export const SheetContext = createContext<(() => () => void) | null>(null);

@@ -1,0 +1,72 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { I18nManager, useColorScheme, useWindowDimensions } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { Directed } from '../components/Directed';
+import { flow } from '../components/flow';
+import { createPaints, LookContext, type Look } from '../context/LookContext';
+import { useRuntime } from '../context/RuntimeContext';
+import { usePreferences } from '../hooks/app';
+import { createFormat, directionOf, languageOf } from '../i18n/format';
+import { createTranslator } from '../i18n/translator';
+import { palettes } from '../theme';
+
+function createTheme(isDark: boolean) {
+  const colors = isDark ? palettes.dark : palettes.light;
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  const paper: MD3Theme = {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      outline: colors.border,
+      backdrop: colors.scrim,
+      surfaceDisabled: colors.faint,
+      onSurfaceDisabled: colors.muted,
+    },
+  };
+  return { paper, look: { colors, isDark, ...createPaints(colors) } };
+}
+
+/** Language, direction and colours for everything inside. Changing them remounts nothing. */
+export function LookProvider({ children }: { children: ReactNode }) {
+  const runtime = useRuntime();
+  const locale = useSyncExternalStore(runtime.watchLocale, runtime.locale);
+  const [{ appearance }] = usePreferences();
+  const systemScheme = useColorScheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const direction = directionOf(locale);
+
+  const theme = useMemo(() => createTheme(isDark), [isDark]);
+  const translator = useMemo(() => createTranslator(locale), [locale]);
+  const look = useMemo(
+    (): Look => ({
+      ...theme.look,
+      language: languageOf(locale),
+      direction,
+      format: createFormat(locale),
+      windowWidth,
+      fontScale,
+    }),
+    [theme, locale, direction, windowWidth, fontScale],
+  );
+
+  // This reaches only what the system draws, and only from the next launch.
+  useEffect(() => {
+    I18nManager.allowRTL(direction === 'rtl');
+    I18nManager.forceRTL(direction === 'rtl');
+  }, [direction]);
+
+  return (
+    <LookContext value={look}>
+      <I18nextProvider i18n={translator}>
+        <Directed direction={direction} lang={look.language} style={[flow.fill, look.paint.page]}>
+          <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+        </Directed>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+      </I18nextProvider>
+    </LookContext>
+  );
+}

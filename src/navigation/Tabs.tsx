@@ -1,0 +1,34 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useCan } from '../hooks/app';
+import { ScreenFrame } from '../layout/ScreenFrame';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { JournalScreen } from '../screens/journal/JournalScreen';
+import { MeScreen } from '../screens/me/MeScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+export const inFrame = ({ children }: { children: ReactNode }) => <ScreenFrame>{children}</ScreenFrame>;
+
+// With inline requires, `getComponent` keeps a screen's code from running until it is opened.
+export function Tabs() {
+  const readsBooks = useCan('readBooks');
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenLayout={inFrame} screenOptions={{ headerShown: false }}>
+      {readsBooks && (
+        <>
+          <Tab.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+          <Tab.Screen name="Journal" getComponent={() => JournalScreen} />
+          <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />
+          <Tab.Screen name="Statistics" getComponent={() => StatisticsScreen} />
+        </>
+      )}
+      <Tab.Screen name="Me" getComponent={() => MeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Amount } from '../../components/Amount';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Text } from '../../components/Text';
+import type { Ink } from '../../context/LookContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { absMinor, type Minor } from '../../domain/money';
+import { useIsOnline } from '../../hooks/app';
+import type { Action } from '../../hooks/useAction';
+import { NO_FIGURE } from '../../i18n/format';
+import type { UploadOptions } from '../../stores/entryUpload';
+import { space } from '../../theme';
+import { useFormCheck } from './FormCheckProvider';
+import { describeObstacle } from './problems';
+
+type Props = { sending: Action<UploadOptions> };
+
+export function BalanceFooter({ sending }: Props) {
+  const { t } = useTranslation();
+  const { company } = useWorkspace();
+  const isOnline = useIsOnline();
+  const { debitMinor, creditMinor, isReadable, obstacle } = useFormCheck();
+  const difference = absMinor(debitMinor - creditMinor);
+
+  // A total that leaves out an amount that could not be read would be a wrong figure.
+  const total = (id: string, label: string, minor: Minor, color?: Ink) => (
+    <View testID={id} accessible style={styles.total}>
+      <Text size="caption" color="muted">
+        {label}
+      </Text>
+      {isReadable ? (
+        <Amount minor={minor} size="caption" color={color} align="start" />
+      ) : (
+        <Text size="caption" bold>
+          {NO_FIGURE}
+        </Text>
+      )}
+    </View>
+  );
+
+  function hint(): string {
+    if (!isOnline) return t('entryForm.offline');
+    if (obstacle) return describeObstacle(obstacle, t);
+    return t(company.approvalRequired ? 'entryForm.readyForApproval' : 'entryForm.readyWithoutApproval');
+  }
+
+  return (
+    <>
+      <View style={styles.totals}>
+        {total('total-debit', t('entry.totalDebit'), debitMinor)}
+        {total('total-credit', t('entry.totalCredit'), creditMinor)}
+        {total('difference', t('entry.difference'), difference, difference > 0 ? 'danger' : undefined)}
+      </View>
+      <Text size="caption" color={isOnline && !obstacle ? 'success' : 'secondary'}>
+        {hint()}
+      </Text>
+      <Buttons sending={sending} canSubmit={isOnline && !obstacle} />
+    </>
+  );
+}
+
+const Buttons = memo(function Buttons({
+  sending: { run, isRunning, input },
+  canSubmit,
+}: Props & { canSubmit: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow>
+      <ActionButton
+        kind="secondary"
+        label={t('entryForm.saveDraft')}
+        disabled={isRunning}
+        isBusy={isRunning && !input?.submit}
+        onPress={() => run({ submit: false })}
+      />
+      <ActionButton
+        label={t('entry.actions.submit')}
+        disabled={isRunning || !canSubmit}
+        isBusy={isRunning && input?.submit}
+        onPress={() => run({ submit: true })}
+      />
+    </ButtonRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  total: { flexGrow: 1, minWidth: '30%' },
+});

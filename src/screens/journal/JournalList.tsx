@@ -1,0 +1,83 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo, useState } from 'react';
+import { EntryRow } from '../../components/EntryRow';
+import { Text } from '../../components/Text';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { cleanTyped } from '../../domain/digits';
+import { searchEntries } from '../../domain/entries';
+import type { PeriodChoice } from '../../domain/periods';
+import { useRangeOf, useWording } from '../../hooks/app';
+import { useEntries, useLocalDrafts } from '../../hooks/journal';
+import { useSettled } from '../../hooks/useSettled';
+import { idOfEntry } from '../../services/allEntries';
+import { ListPage } from '../../templates/ListPage';
+import type { Entry, EntryStatus } from '../../types/journal';
+import { JournalFilters } from './JournalFilters';
+import { LocalDrafts } from './LocalDrafts';
+import { NewEntryButton } from './NewEntryButton';
+
+type Props = {
+  status: EntryStatus | undefined;
+  onStatus(status: EntryStatus | undefined): void;
+  openId: string | undefined;
+  onOpen(entry: Entry): void;
+};
+
+export function JournalList({ status, onStatus, openId, onOpen }: Props) {
+  const { t } = useWording();
+  const serverSearches = useWorkspace().desk.hasFeature('entry-search');
+  const rangeOf = useRangeOf();
+  const [period, setPeriod] = useState<PeriodChoice>('allTime');
+  const [typed, setTyped] = useState('');
+  const search = useSettled(cleanTyped(typed));
+  const localSearch = serverSearches ? '' : search;
+
+  // All time has no end either: an entry can be dated in the future.
+  const entries = useEntries({
+    status,
+    ...(period !== 'allTime' && rangeOf(period)),
+    q: (serverSearches && search) || undefined,
+  });
+  const data = useMemo(() => entries.data && searchEntries(entries.data, localSearch), [entries.data, localSearch]);
+  const showsLocalDrafts = useLocalDrafts().length > 0 && !search && (!status || status === 'draft');
+  const renderRow = useCallback(
+    (entry: Entry) => <EntryRow entry={entry} isOpen={entry.id === openId} onPress={onOpen} />,
+    [openId, onOpen],
+  );
+
+  const empty = search
+    ? { icon: SearchX, title: t('journal.noMatch'), hint: t('common.noMatchHint') }
+    : { icon: BookOpen, title: t('journal.empty'), hint: t('journal.emptyHint') };
+
+  return (
+    <ListPage
+      heading={{ eyebrow: t('journal.eyebrow'), title: t('journal.title') }}
+      read={{ ...entries, data }}
+      paging={entries.paging}
+      pagesOnRequest={localSearch !== ''}
+      idOf={idOfEntry}
+      renderRow={renderRow}
+      empty={showsLocalDrafts ? undefined : empty}
+      floating={<NewEntryButton />}
+      above={
+        <>
+          <JournalFilters
+            status={status}
+            onStatus={onStatus}
+            period={period}
+            onPeriod={setPeriod}
+            typed={typed}
+            onTyped={setTyped}
+          />
+          {localSearch !== '' && entries.data && (
+            <Text size="caption" color="muted">
+              {t('journal.searchesLoadedOnly', { loaded: entries.data.length })}
+            </Text>
+          )}
+          {showsLocalDrafts && <LocalDrafts />}
+        </>
+      }
+    />
+  );
+}

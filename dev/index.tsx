@@ -1,19 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App';
-import { dateOf, dayOf } from '../src/domain/days';
 import type * as Phone from '../src/lib/phone/device';
 import type { AppServices } from '../src/services/appServices';
 import { connectOverHttp } from '../src/services/httpSystem';
-import type { Day } from '../src/types/wire';
 import { createBrowserDevice } from './browser/device';
+import { nowOn } from './demo/clock';
 import { DemoLogins } from './DemoLogins';
-
-/** The real time of day, on another day. */
-function nowOn(day: Day): Date {
-  const now = new Date();
-  return new Date(now.getTime() + dateOf(day).getTime() - dateOf(dayOf(now)).getTime());
-}
 
 const device =
   Platform.OS === 'web'

@@ -59,6 +59,7 @@ export const typeSizes = { caption: 12, small: 14, body: 16, heading: 18, large:
 export type TypeSize = keyof typeof typeSizes;
 /** Arabic's marks and descenders are clipped in tighter lines. */
 export const LINE_HEIGHT = 1.55;
+export const ARABIC_DECIMALS_SCALE = 0.8;
 export const fontFamilies = { regular: 'IBMPlexSansArabic-Regular', bold: 'IBMPlexSansArabic-SemiBold' };
 
 export const sizes = { touch: 44, input: 48, icon: 20, smallIcon: 16, pane: 380, page: 720, sheet: 560, tablet: 768 };

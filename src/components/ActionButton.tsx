@@ -29,7 +29,7 @@ const KINDS: Record<ButtonKind, { mode: 'contained' | 'outlined' | 'text'; color
 };
 
 export function ActionButton({ label, spokenLabel, onPress, kind = 'primary', icon, disabled, isBusy, style }: Props) {
-  const { colors, ink } = useLook();
+  const { colors, ink, direction } = useLook();
   const { mode, color } = KINDS[kind];
   const isOff = Boolean(disabled || isBusy);
   const fills = {
@@ -57,7 +57,7 @@ export function ActionButton({ label, spokenLabel, onPress, kind = 'primary', ic
       }
       style={[styles.button, style]}
       contentStyle={[styles.content, mode !== 'text' && styles.padded]}
-      labelStyle={styles.label}
+      labelStyle={[styles.label, { writingDirection: direction }]}
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
     >
       {label}

@@ -1,7 +1,8 @@
+import { Text as Span } from 'react-native';
 import { useLook, type Ink } from '../context/LookContext';
 import { useWorkspace } from '../context/WorkspaceContext';
-import type { Minor } from '../domain/money';
-import { sizes, space, typeSizes, type TypeSize } from '../theme';
+import { splitAtArabicDecimals, type Minor } from '../domain/money';
+import { ARABIC_DECIMALS_SCALE, sizes, space, typeSizes, type TypeSize } from '../theme';
 import { Text } from './Text';
 
 type Props = {
@@ -24,11 +25,13 @@ export function Amount({ minor, size = 'small', bold = true, color, align = 'end
   const { format, windowWidth, fontScale } = useLook();
   const text = format.amount(minor, useWorkspace().company, { withPlus });
   const room = Math.min(windowWidth, sizes.pane) - PAGE_AND_CARD_PADDING - beside;
-  const fontSize = room / (text.length * CHARACTER_WIDTH * fontScale);
+  const fontSize = Math.min(typeSizes[size], room / (text.length * CHARACTER_WIDTH * fontScale));
+  const [whole, decimals] = splitAtArabicDecimals(text);
 
   return (
     <Text size={size} bold={bold} color={color} align={align} style={fontSize < typeSizes[size] && { fontSize }}>
-      {text}
+      {whole}
+      {decimals ? <Span style={{ fontSize: fontSize * ARABIC_DECIMALS_SCALE }}>{decimals}</Span> : null}
     </Text>
   );
 }

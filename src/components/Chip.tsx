@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { useLook } from '../context/LookContext';
 import { fontFamilies, radius, sizes, typeSizes } from '../theme';
 import { MAX_LABEL_SCALE } from './ActionButton';
 
-type Props = { label: string; onPress(): void; isSelected?: boolean };
+type Props = { label: string; onPress(): void; isSelected?: boolean; style?: ViewStyle };
 
-export function Chip({ label, onPress, isSelected = false }: Props) {
+export function Chip({ label, onPress, isSelected = false, style }: Props) {
   const { t } = useTranslation();
-  const { paint, ink } = useLook();
+  const { paint, ink, direction } = useLook();
   return (
     <PaperChip
       mode="outlined"
@@ -19,8 +19,12 @@ export function Chip({ label, onPress, isSelected = false }: Props) {
       // Paper tells only a phone's screen reader that a chip is selected.
       accessibilityLabel={isSelected && Platform.OS === 'web' ? t('common.selected', { label }) : label}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected ? paint.tint : paint.surface]}
-      textStyle={[styles.label, isSelected ? [styles.selected, ink.accent] : ink.secondary]}
+      style={[styles.chip, isSelected ? paint.tint : paint.surface, style]}
+      textStyle={[
+        styles.label,
+        { writingDirection: direction },
+        isSelected ? [styles.selected, ink.accent] : ink.secondary,
+      ]}
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
     >
       {label}
@@ -40,6 +44,8 @@ const styles = StyleSheet.create({
     letterSpacing: 0,
     marginVertical: (sizes.touch - LINE) / 2,
     minWidth: 28,
+    flexGrow: 1,
+    flexShrink: 1,
     textAlign: 'center',
   },
   selected: { fontFamily: fontFamilies.bold },

@@ -17,6 +17,8 @@ type Props = {
   isOpen?: boolean;
   onToggle(): void;
   onFollow?(): void;
+  /** A line of its own, under the name and the figures. */
+  footnote?: ReactNode;
   /** The row's figures. */
   children: ReactNode;
 };
@@ -27,7 +29,7 @@ const MAX_INDENTS = 4;
 export const TREE_INDENT_WIDTH = INDENT * MAX_INDENTS + space.ms;
 
 /** A group's name folds it, and its figure leads to the account. All of any other row leads to the account. */
-export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, children }: Props) {
+export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, footnote, children }: Props) {
   const { t } = useTranslation();
   const isGroup = isOpen !== undefined;
   const row = [
@@ -35,9 +37,10 @@ export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, childre
     styles.row,
     { paddingStart: space.sm + INDENT * Math.min(depth, MAX_INDENTS) + (isGroup ? 0 : space.lg) },
   ];
-  const figures = [flow.trail, styles.cell];
+  const figures = [flow.trail, styles.figures];
+  const Leading = onFollow ? Tappable : View;
   const label = (
-    <View style={[flow.lead, styles.cell]}>
+    <View style={flow.lead}>
       <Text bold={isGroup}>{name}</Text>
       {code ? (
         <Text size="caption" color="muted">
@@ -48,31 +51,31 @@ export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, childre
   );
 
   if (!isGroup) {
-    const Row = onFollow ? Tappable : View;
     return (
-      <Row testID="tree-row" onPress={onFollow} style={row}>
+      <Leading testID="tree-row" onPress={onFollow} style={row}>
         {label}
         <View style={figures}>{children}</View>
-      </Row>
+        {footnote}
+      </Leading>
     );
   }
 
-  const Figures = onFollow ? Tappable : View;
   return (
     <View testID="tree-row" style={row}>
       <Tappable aria-expanded={isOpen} onPress={onToggle} style={[flow.lead, styles.toggle]}>
         <Glyph icon={isOpen ? ChevronDown : ChevronRight} size={sizes.smallIcon} mirrors />
         {label}
       </Tappable>
-      <Figures accessibilityHint={onFollow && t('accounts.open', { name })} onPress={onFollow} style={figures}>
+      <Leading accessibilityHint={onFollow && t('accounts.open', { name })} onPress={onFollow} style={figures}>
         {children}
-      </Figures>
+      </Leading>
+      {footnote}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingEnd: space.md },
-  cell: { justifyContent: 'center', paddingVertical: 6 },
+  row: { paddingEnd: space.md, paddingVertical: 6 },
+  figures: { justifyContent: 'center' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -13,8 +13,8 @@ export const flow = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.ms },
   gridCard: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   /** A `lead` and a `trail` side by side. Where they do not fit, the trail takes its own line. */
-  spread: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: space.ms },
-  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  spread: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.ms },
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   trail: { marginStart: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
   start: { alignSelf: 'flex-start' },
   centred: { alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,8 @@
 import { PAPER } from '../config/paper';
+import { splitAtArabicDecimals } from '../domain/money';
 import { directionOf, languageOf } from '../i18n/format';
 import type { Wording } from '../i18n/translator';
-import { palettes } from '../theme';
+import { ARABIC_DECIMALS_SCALE, palettes } from '../theme';
 import type { PrintFonts } from '../types/device';
 import { markup, type Markup } from './html';
 
@@ -29,12 +30,18 @@ function styleSheet(fonts: PrintFonts): Markup {
       .name { overflow-wrap: anywhere; }
       .figure { text-align: end; }
       td.figure { white-space: nowrap; }
+      small { font-size: ${ARABIC_DECIMALS_SCALE}em; }
       .heading, .group, .total, .result { font-weight: 600; }
       .heading { break-after: avoid; color: ${primary}; }
       .total td { border-top: 1pt solid ${text}; }
       .result td { background: ${tint}; font-size: 1.1em; }
       footer { margin-top: 16pt; }`,
   };
+}
+
+export function figureCell(text: string): Markup {
+  const [whole = '', decimals] = splitAtArabicDecimals(text);
+  return markup`<td class="figure">${whole}${decimals ? markup`<small>${decimals}</small>` : ''}</td>`;
 }
 
 /** An A4 page in the app's language, which needs nothing from outside itself. */

@@ -6,7 +6,7 @@ import type { Payslip } from '../types/selfService';
 import type { Company, User } from '../types/session';
 import type { Day } from '../types/wire';
 import { markup } from './html';
-import { paperPage } from './paper';
+import { figureCell, paperPage } from './paper';
 
 type Contents = { payslip: Payslip; company: Company; employee: User; today: Day };
 
@@ -19,7 +19,7 @@ export function payslipPage(
   const totals = payTotals([payslip]);
   const linesAddUpTo = disagreeingNet(payslip);
   const row = (label: string, minor: Minor, kind = '') =>
-    markup`<tr class="${kind}"><td class="name"><bdi>${label}</bdi></td><td class="figure">${format.amount(minor, company)}</td></tr>`;
+    markup`<tr class="${kind}"><td class="name"><bdi>${label}</bdi></td>${figureCell(format.amount(minor, company))}</tr>`;
 
   const tables = PAY_SIDES.map(
     (side) => markup`<table>

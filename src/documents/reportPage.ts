@@ -1,7 +1,7 @@
 import type { Wording } from '../i18n/translator';
 import type { PageFile, PrintFonts } from '../types/device';
 import { markup } from './html';
-import { paperPage } from './paper';
+import { figureCell, paperPage } from './paper';
 import type { ReportTable } from './reportTable';
 
 const MAX_INDENTS = 5;
@@ -20,7 +20,7 @@ export function reportPage(table: ReportTable, fonts: PrintFonts, wording: Wordi
     return markup`<tr class="${kind}">
       <td><bdi>${code}</bdi></td>
       <td class="name" style="padding-inline-start: ${0.6 + Math.min(depth, MAX_INDENTS)}em"><bdi>${name}</bdi></td>
-      ${figureColumns.map((_, index) => markup`<td class="figure">${figures[index] ?? ''}</td>`)}
+      ${figureColumns.map((_, index) => figureCell(figures[index] ?? ''))}
     </tr>`;
   });
 

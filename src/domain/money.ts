@@ -21,6 +21,12 @@ export function toPlainAmount(amount: Minor, decimals: number): string {
   return amount < 0 ? `-${unsigned}` : unsigned;
 }
 
+/**
+ * An amount's text up to its Arabic decimal sign, and from there on. That sign and the thousands sign look
+ * much alike, so the second part is drawn smaller. Otherwise three decimals would read as a thousand times more.
+ */
+export const splitAtArabicDecimals = (text: string): string[] => text.split(/(?=٫)/);
+
 export function formatAmount(
   amount: Minor,
   currency: Currency,

@@ -75,20 +75,20 @@ export const LineCard = memo(function LineCard({
   }
 
   return (
-    <Card
-      title={t('entryForm.line', { line })}
-      accessory={
-        onRemove && (
+    <Card>
+      <View style={styles.top}>
+        <View style={flow.fill}>
+          <AccountField
+            name={t('entryForm.fields.account', { line })}
+            accountId={accountId}
+            isNeeded={problems.includes('noAccount')}
+            onPress={() => onPickAccount(index)}
+          />
+        </View>
+        {onRemove && (
           <IconButton icon={Trash} label={t('entryForm.removeLine', { line })} onPress={() => onRemove(index)} />
-        )
-      }
-    >
-      <AccountField
-        name={t('entryForm.fields.account', { line })}
-        accountId={accountId}
-        isNeeded={problems.includes('noAccount')}
-        onPress={() => onPickAccount(index)}
-      />
+        )}
+      </View>
       <View style={flow.grid}>
         {amountField('debit', 'credit')}
         {amountField('credit', 'description')}
@@ -122,6 +122,7 @@ function AccountField({
     return (
       <PickerField
         isEmpty
+        label={name}
         name={name}
         value={t('entryForm.chooseAccount')}
         error={isNeeded ? t('entryForm.accountMissing') : undefined}
@@ -130,7 +131,7 @@ function AccountField({
     );
 
   const error = isGone || account?.isPostable === false ? t('entryForm.notPostable') : undefined;
-  return <PickerField name={name} value={title} detail={account?.code} error={error} onPress={onPress} />;
+  return <PickerField label={name} name={name} value={title} detail={account?.code} error={error} onPress={onPress} />;
 }
 
 function OfferToBalance({ index, setValue }: Pick<Props, 'index' | 'setValue'>) {
@@ -159,5 +160,6 @@ function OfferToBalance({ index, setValue }: Pick<Props, 'index' | 'setValue'>) 
 }
 
 const styles = StyleSheet.create({
-  offer: { alignContent: 'center', paddingHorizontal: space.ms, borderRadius: radius.control },
+  top: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  offer: { paddingHorizontal: space.ms, borderRadius: radius.control },
 });

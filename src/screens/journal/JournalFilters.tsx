@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useFieldBox } from '../../components/FieldFrame';
 import { flow } from '../../components/flow';
@@ -75,8 +75,12 @@ const StatusChips = memo(function StatusChips({ status, onStatus }: StatusProps)
           label={t(`journal.status.${option ?? 'all'}`)}
           isSelected={option === status}
           onPress={() => onStatus(option)}
+          style={styles.chip}
         />
       ))}
     </View>
   );
 });
+
+// Three to a row, so that the six fill two rows evenly.
+const styles = StyleSheet.create({ chip: { flexGrow: 1, minWidth: '26%' } });

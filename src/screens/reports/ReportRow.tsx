@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { ChangeLine } from '../../components/ChangeLine';
 import { Fact } from '../../components/Fact';
@@ -39,20 +39,21 @@ export const ReportRow = memo(function ReportRow({
     );
 
   const change = changeOfLine(line, typeOf);
-  const figures = (
-    <>
-      <FigureText figure={line.now} bold={line.kind !== 'row' || isOpen !== undefined} />
-      {line.before && <FigureText figure={line.before} isEarlier />}
-      {change && <ChangeLine change={change} />}
-    </>
+  const figure = <FigureText figure={line.now} bold={line.kind !== 'row' || isOpen !== undefined} />;
+  const comparison = line.before && change && (
+    <View style={styles.comparison}>
+      <FigureText figure={line.before} isEarlier />
+      <ChangeLine change={change} />
+    </View>
   );
 
   if (line.kind !== 'row') {
     return (
       <View testID="report-total" accessible style={[flow.inset, line.kind === 'result' ? paint.tint : paint.page]}>
         <Fact isTotal label={name}>
-          {figures}
+          {figure}
         </Fact>
+        {comparison}
       </View>
     );
   }
@@ -65,40 +66,28 @@ export const ReportRow = memo(function ReportRow({
       isOpen={isOpen}
       onToggle={() => onToggle(line.id)}
       onFollow={accountId ? () => onFollow(accountId) : undefined}
+      footnote={comparison}
     >
-      {figures}
+      {figure}
     </TreeRow>
   );
 });
 
+type FigureProps = { figure: Figure; bold?: boolean; isEarlier?: boolean };
+
+const SIDES = ['debit', 'credit'] as const;
+
 /** A trial balance names each side beside its amount, since two columns of long amounts do not fit a phone. */
-function FigureText({
-  figure,
-  bold = false,
-  isEarlier = false,
-}: {
-  figure: Figure;
-  bold?: boolean;
-  isEarlier?: boolean;
-}) {
+function FigureText({ figure, bold = false, isEarlier = false }: FigureProps) {
   const { t } = useTranslation();
-  const sides =
-    'amountMinor' in figure
-      ? []
-      : (
-          [
-            ['debit', figure.debitMinor],
-            ['credit', figure.creditMinor],
-          ] as const
-        ).filter(([, minor]) => minor !== 0);
   const look = { bold, beside: TREE_INDENT_WIDTH, ...(isEarlier && ({ size: 'caption', color: 'muted' } as const)) };
 
-  if (sides.length > 0) {
-    return sides.map(([side, minor]) => (
+  if ('debitMinor' in figure && (figure.debitMinor !== 0 || figure.creditMinor !== 0)) {
+    return SIDES.filter((side) => figure[`${side}Minor`] !== 0).map((side) => (
       <LabelledAmount
         key={side}
-        label={t(isEarlier ? `reports.was.${side}` : `entry.${side}`)}
-        minor={minor}
+        label={t(`reports.${isEarlier ? 'was' : 'sides'}.${side}`)}
+        minor={figure[`${side}Minor`]}
         {...look}
       />
     ));
@@ -110,3 +99,5 @@ function FigureText({
     <Amount minor={minor} {...look} />
   );
 }
+
+const styles = StyleSheet.create({ comparison: { width: '100%', alignItems: 'flex-end' } });

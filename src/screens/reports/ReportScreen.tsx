@@ -19,10 +19,10 @@ import { describeRange } from '../../i18n/reportWords';
 import { PeriodField } from '../../modals/PeriodField';
 import type { ScreenProps } from '../../navigation/routes';
 import { ListPage } from '../../templates/ListPage';
+import { BottomLine } from './BottomLine';
 import { CompareChip } from './CompareChip';
 import { ExportButton } from './ExportButton';
 import { ReportRow } from './ReportRow';
-import { TieOut } from './TieOut';
 
 const idOf = ({ item }: TreeNode<ReportLine>) => item.id;
 const shapeOf = (node: TreeNode<ReportLine>) => (hasChildren(node) ? 'group' : node.item.kind);
@@ -106,7 +106,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
           {report && earlier.error && !earlier.data && (
             <FailureCallout title={t('reports.comparisonFailed')} error={earlier.error} onRetry={earlier.retry} />
           )}
-          {report && <TieOut report={report} />}
+          {report && <BottomLine report={report} />}
         </>
       }
     />

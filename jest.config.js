@@ -27,6 +27,12 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/(screens|phone)/'],
       transform,
     },
+    {
+      displayName: 'phone-intl',
+      testMatch: ['<rootDir>/test/{domain,documents}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/phoneIntl.js'],
+      transform,
+    },
     onPhone('ios'),
     onPhone('android'),
   ],

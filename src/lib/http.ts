@@ -1,7 +1,7 @@
 import { create, isAxiosError, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '../config/limits';
-import { Failure, failureForStatus } from '../types/errors';
+import { Failure, failureForStatus, waitAskedFor } from '../types/errors';
 import type { ServerLink } from '../types/link';
 import { ErrorBodySchema } from '../types/wire';
 
@@ -51,21 +51,29 @@ export function createHttp(link: ServerLink): Http {
   }
 
   async function send<Reply>(endpoint: Endpoint<Reply>, request: Request, accessToken?: string): Promise<Reply> {
-    const waitMs = readsResumeAt - Date.now();
-    if (endpoint.method === 'GET' && waitMs > 0) throw new Failure('busy', { retryAfterMs: waitMs });
-
     const { status, data, headers } = await exchange(endpoint, request, accessToken);
     if (status >= 200 && status < 300) return parseReply(endpoint.reply, data);
+    // A proxy's own "not found" page says nothing about the record, or about the refresh token.
+    if (status === 404 && data && typeof data === 'string') throw new Failure('server');
 
-    const retryAfterMs = readRetryAfter(headers['retry-after']);
     const serverMessage = v.is(ErrorBodySchema, data) ? data.message : undefined;
-    const failure = failureForStatus(status, { serverMessage, retryAfterMs });
-    if (failure.kind === 'busy' && retryAfterMs) readsResumeAt = Date.now() + retryAfterMs;
-    throw failure;
+    throw failureForStatus(status, { serverMessage, retryAfterMs: readRetryAfter(headers) });
   }
 
-  return (endpoint, request) =>
-    endpoint.isPublic ? send(endpoint, request) : link.withToken((token) => send(endpoint, request, token));
+  return async (endpoint, request) => {
+    const waitMs = readsResumeAt - Date.now();
+    if (endpoint.method === 'GET' && waitMs > 0) throw new Failure('busy', { retryAfterMs: waitMs });
+    try {
+      return await (endpoint.isPublic
+        ? send(endpoint, request)
+        : link.withToken((token) => send(endpoint, request, token)));
+    } catch (error) {
+      // Out here, a busy answer to the token's refresh counts too.
+      const askedMs = waitAskedFor(error);
+      if (askedMs) readsResumeAt = Date.now() + askedMs;
+      throw error;
+    }
+  };
 }
 
 function parseReply<Reply>(schema: v.GenericSchema<unknown, Reply>, data: unknown): Reply {
@@ -79,9 +87,10 @@ function parseReply<Reply>(schema: v.GenericSchema<unknown, Reply>, data: unknow
   throw new Failure('malformed', { fields: [...new Set(fields)] });
 }
 
-/** The header holds either seconds or a date. */
-function readRetryAfter(header: unknown): number | undefined {
+/** The header holds either seconds or a date. A date is by the server's clock, which the phone's may not match. */
+function readRetryAfter({ 'retry-after': header, date }: AxiosResponse['headers']): number | undefined {
   if (typeof header !== 'string') return undefined;
-  const waitMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  const serverNow = Date.parse(String(date)) || Date.now();
+  const waitMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - serverNow;
   return Number.isNaN(waitMs) ? undefined : Math.max(0, waitMs);
 }

@@ -1,7 +1,7 @@
 import type { Device } from '../types/device';
 import { ProfileSchema, type Profile } from '../types/stored';
 import { ownerTagOf } from './ownerTag';
-import { SAVED_COPY_PREFIX } from './savedCopy';
+import { SAVED_COPY_PREFIX, type SavedCopy } from './savedCopy';
 import { createQueue, ignore } from './tasks';
 import type { Vault } from './vault';
 import { packStored, unpackStored } from './versioned';
@@ -26,9 +26,19 @@ export function createSessionStorage({ secrets, documents }: Device, vault: Vaul
   return {
     load: () => load().catch(ignore),
 
-    // The profile comes last, so that it never stands beside another user's token.
-    save: (refreshToken: string, profile: Profile) =>
-      change(() => secrets.set(TOKEN_NAME, refreshToken).then(() => writeProfile(profile))),
+    // In this order a profile never stands beside another user's token, even where the last wipe failed.
+    begin: (refreshToken: string, profile: Profile) =>
+      change(async () => {
+        await vault.remove([PROFILE_NAME]);
+        await secrets.set(TOKEN_NAME, refreshToken);
+        await writeProfile(profile);
+      }),
+
+    renew: (refreshToken: string, profile: Profile, savedCopy: SavedCopy) =>
+      change(async () => {
+        await secrets.set(TOKEN_NAME, refreshToken);
+        await savedCopy.writePrecious(() => writeProfile(profile));
+      }),
 
     loadCompany: (profile: Profile) => secrets.get(companyName(profile)).catch(() => null),
     saveCompany: (profile: Profile, companyId: string) => change(() => secrets.set(companyName(profile), companyId)),

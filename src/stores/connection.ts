@@ -16,6 +16,8 @@ export type Connection = ReturnType<typeof createConnection>;
 export function createConnection({ watchNetwork, probe, onReturn }: Options) {
   const store = createStore(() => ({ isOnline: true }));
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let returnTimer: typeof timer;
+  let returnedAt = -Infinity;
   let isClosed = false;
 
   function probeAfter(delayMs: number): void {
@@ -32,11 +34,22 @@ export function createConnection({ watchNetwork, probe, onReturn }: Options) {
     );
   }
 
+  /** Where one request always fails and others do not, each return causes the next. So they are kept apart. */
+  function noteReturn(): void {
+    const announce = () => {
+      returnedAt = Date.now();
+      onReturn();
+    };
+    if (Date.now() - returnedAt >= RECONNECT_DELAYS_MS.first) announce();
+    else returnTimer = setTimeout(announce, RECONNECT_DELAYS_MS.first);
+  }
+
   function report(isOnline: boolean): void {
     if (isClosed || isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
     probeAfter(RECONNECT_DELAYS_MS.first);
-    if (isOnline) onReturn();
+    clearTimeout(returnTimer);
+    if (isOnline) noteReturn();
   }
 
   const stopWatching = watchNetwork((isConnected) => (isConnected ? probeAfter(0) : report(false)));
@@ -48,6 +61,7 @@ export function createConnection({ watchNetwork, probe, onReturn }: Options) {
     close(): void {
       isClosed = true;
       clearTimeout(timer);
+      clearTimeout(returnTimer);
       stopWatching();
     },
   };

@@ -1,3 +1,4 @@
+import { isSameJson } from '../lib/json';
 import { Failure, isFailure, wasTurnedAway } from '../types/errors';
 import type { Attempt } from '../types/stored';
 
@@ -32,21 +33,21 @@ export async function findAttempted<Input, Made>(
 }
 
 /** The caller forgets the attempt in the same write that keeps the new record's id. */
-export async function attemptCreate<Input, Made>(
+export async function attemptCreate<Input, Made extends { id: string }>(
   creator: Creator<Input, Made>,
   input: Input,
   earlier: Attempt<Input> | null,
 ): Promise<Made> {
-  const isResend = earlier && JSON.stringify(earlier.input) === JSON.stringify(input);
+  const isResend = earlier && isSameJson(earlier.input, input);
   // Real books have twins, so those that exist are noted first, and never taken for this one.
   const attempt = isResend
     ? earlier
     : { key: creator.createKey(), input, knownIds: await creator.listLookAlikes(input) };
   await creator.remember(attempt);
-  try {
-    return await confirmed(creator.create(input, attempt.key));
-  } catch (error) {
+  const made = await confirmed(creator.create(input, attempt.key)).catch(async (error: unknown) => {
     if (!isFailure(error, 'unconfirmed')) await creator.remember(earlier);
     throw error;
-  }
+  });
+  // A server that honours keys gives back the first try's record, which an unconfirmed twin has since taken.
+  return isResend && attempt.knownIds.includes(made.id) ? attemptCreate(creator, input, null) : made;
 }

@@ -26,9 +26,11 @@ export type Desk = ReturnType<typeof createDesk>;
 
 /** All that belongs to one sign-in. The next one gets a new desk, so a late reply has nowhere to land. */
 export function createDesk({ services, vault, link, profile }: Options) {
-  const { createId, watchNetwork } = services.device;
-  const savedCopy = createSavedCopy(vault, createId);
-  const shelf = { vault, savedCopy, ownerTag: ownerTagOf(profile()) };
+  const { appVersion, createId, watchNetwork } = services.device;
+  const ownerTag = ownerTagOf(profile());
+  // Another release may expect other shapes, and another server may use the same ids.
+  const savedCopy = createSavedCopy(vault, createId, `${appVersion} ${ownerTag}`);
+  const shelf = { vault, savedCopy, ownerTag };
 
   const connection = createConnection({ watchNetwork, probe, onReturn: () => void catchUp() });
   const context: WriteContext = {
@@ -37,6 +39,7 @@ export function createDesk({ services, vault, link, profile }: Options) {
     entryDrafts: createRecords(shelf, 'entry', EntryDraftSchema),
     leaveDrafts: createRecords(shelf, 'leave', LeaveDraftSchema),
     memory: createMemory(shelf, createId),
+    memberOf: (id) => profile().memberships.find(({ companyId }) => companyId === id),
     hasFeature: (feature: Feature) => profile().features.includes(feature),
     createId,
   };
@@ -54,22 +57,26 @@ export function createDesk({ services, vault, link, profile }: Options) {
       : system.listLoans(companyId);
   }
 
+  const retryUnsaved = () => kept.forEach((records) => records.retryUnsaved());
+
   async function catchUp(): Promise<void> {
-    await Promise.all([figures.refresh(), entryOutbox.catchUp(profile().memberships)]);
+    await Promise.all([figures.refresh(), entryOutbox.catchUp()]);
   }
 
   return {
     ...context,
+    savedCopy,
     connection,
     entryOutbox,
     leaveOutbox: createLeaveOutbox(context),
     decide: createEntryDecisions(context),
     openedAt: Date.now(),
     catchUp,
+    retryUnsaved,
 
     async open(): Promise<void> {
       await Promise.all(kept.map((records) => records.load()));
-      void entryOutbox.catchUp(profile().memberships);
+      void entryOutbox.catchUp();
     },
 
     countUnsent: () =>

@@ -1,10 +1,12 @@
 import { isSameContent } from '../domain/entries';
 import { checkForm, isEmptyForm } from '../domain/entryForm';
+import { isSameJson } from '../lib/json';
 import { createQueue, createSingleFlight, ignore } from '../lib/tasks';
-import { Failure } from '../types/errors';
+import { Failure, isFailure, wasTurnedAway } from '../types/errors';
 import type { EntryInput } from '../types/journal';
 import type { Membership } from '../types/session';
 import type { EntryDraft, EntryForm } from '../types/stored';
+import { beginDraft } from './beginDraft';
 import { outdateEntryLists, publishEntry } from './entryCache';
 import { createEntryUpload, type UploadOptions, type UploadResult } from './entryUpload';
 import type { WriteContext } from './writeContext';
@@ -14,6 +16,10 @@ export type SendResult = UploadResult & {
   isKept: boolean;
 };
 
+/** Sending the same again would get the same answer. */
+const isRefusal = (error: unknown): error is Failure =>
+  wasTurnedAway(error) && !isFailure(error, 'busy', 'unauthorized');
+
 /** Keeps entry forms on the phone as they are typed, and sends each at most once. */
 export function createEntryOutbox(context: WriteContext) {
   const { entryDrafts, figures } = context;
@@ -21,6 +27,15 @@ export function createEntryOutbox(context: WriteContext) {
   const inOrder = createQueue();
   const shared = createSingleFlight<SendResult>();
   const openIds = new Set<string>();
+  const passedOverIds = new Set<string>();
+  // A form may outlive its draft. What is typed into it then is an edit of that entry, not a second one.
+  const delivered = new Map<string, EntryDraft>();
+
+  function takeDelivered(id: string): EntryDraft | undefined {
+    const draft = delivered.get(id);
+    delivered.delete(id);
+    return draft;
+  }
 
   async function deliver(
     member: Membership,
@@ -29,86 +44,77 @@ export function createEntryOutbox(context: WriteContext) {
     options: UploadOptions,
   ): Promise<SendResult> {
     const upload = createEntryUpload(context, member, draft);
+    const isAsSent = () => isSameJson(entryDrafts.find(draft.id)?.form, draft.form);
+    // The server's answer says nothing about what was typed and saved since.
+    const noteAnswer = async (refusal: string | null) =>
+      isAsSent() && upload.note({ isQueued: false, refusal }).catch(ignore);
+
     try {
       const result = await upload.run(input, options);
       if (result.entry) publishEntry(figures, member, result.entry.id, result.entry);
-      await upload.note({ isQueued: false, refusal: null }).catch(ignore);
-      const typedSince = entryDrafts.find(draft.id)?.form !== draft.form;
-      return { ...result, isKept: typedSince || !result.entry || !isSameContent(result.entry, input) };
-    } catch (error) {
-      if (error instanceof Failure && (error.kind === 'refused' || error.kind === 'forbidden')) {
-        await upload.note({ isQueued: false, refusal: error.details.serverMessage ?? '' }).catch(ignore);
+      await noteAnswer(null);
+      const stored = entryDrafts.find(draft.id);
+      const isKept = !isAsSent() || !result.entry || !isSameContent(result.entry, input);
+      if (stored && !isKept) {
+        delivered.set(draft.id, stored);
+        await entryDrafts.remove(draft.id).catch(ignore);
       }
+      return { ...result, isKept };
+    } catch (error) {
+      if (isRefusal(error)) await noteAnswer(error.details.serverMessage ?? '');
       throw error;
     } finally {
       outdateEntryLists(figures, member);
     }
   }
 
-  async function catchUpOn(member: Membership, id: string): Promise<void> {
-    const draft = entryDrafts.find(id);
-    if (!draft || openIds.has(id)) return;
-    const { input } = checkForm(draft.form, { currency: member.company });
-    if (!input || !draft.isQueued) {
-      await createEntryUpload(context, member, draft).settleAttempt();
-      return;
-    }
-    const { isKept } = await deliver(member, draft, input, { submit: false });
-    // A form that was opened meanwhile needs the draft, to know which entry it stands for.
-    if (!isKept && !openIds.has(id)) await entryDrafts.remove(id);
-  }
+  const catchUpOn = (id: string) =>
+    inOrder(async () => {
+      const draft = entryDrafts.find(id);
+      const member = draft && context.memberOf(draft.companyId);
+      if (!draft || !member) return;
+      if (openIds.has(id)) return void passedOverIds.add(id);
 
-  const latest = (draft: EntryDraft) => entryDrafts.find(draft.id) ?? draft;
+      const { input } = checkForm(draft.form, { currency: member.company });
+      if (input && draft.isQueued) await deliver(member, draft, input, { submit: false });
+      else await createEntryUpload(context, member, draft).settleAttempt();
+    }).catch(ignore);
 
   return {
-    /** A draft that is not stored until something is typed into it. An entry has at most one. */
-    begin(companyId: string, form: EntryForm, remote: EntryDraft['remote'] = null): EntryDraft {
-      const begun =
-        remote &&
-        entryDrafts.getState().items.find((draft) => draft.companyId === companyId && draft.remote?.id === remote.id);
-      return (
-        begun ?? {
-          id: context.createId(),
-          companyId,
-          form,
-          startedAt: Date.now(),
-          remote,
-          obsoleteId: null,
-          attempt: null,
-          isSubmitUnconfirmed: false,
-          isQueued: false,
-          refusal: null,
-        }
-      );
-    },
+    begin: (companyId: string, form: EntryForm, remote: EntryDraft['remote'] = null): EntryDraft =>
+      beginDraft(context, companyId, form, remote),
 
     /** Nothing is sent from under an open form. Returns the function that lets go. */
     hold(id: string): () => void {
       openIds.add(id);
-      return () => void openIds.delete(id);
+      return () => {
+        openIds.delete(id);
+        if (passedOverIds.delete(id)) void catchUpOn(id);
+      };
     },
 
     keep(draft: EntryDraft, form: EntryForm, change?: Pick<EntryDraft, 'isQueued'>): Promise<void> {
-      const next = { ...latest(draft), ...change, form, refusal: null };
+      const latest = entryDrafts.find(draft.id) ?? takeDelivered(draft.id) ?? draft;
+      const next = { ...latest, ...change, form, refusal: null };
       return isEmptyForm(form) && !next.remote && !next.attempt ? entryDrafts.remove(draft.id) : entryDrafts.put(next);
     },
 
-    send: (member: Membership, draft: EntryDraft, input: EntryInput, options: UploadOptions) =>
-      shared(draft.id, () => {
-        const { form } = latest(draft);
+    /** `input` is what was last kept of the draft. */
+    send: (member: Membership, { id }: EntryDraft, input: EntryInput, options: UploadOptions) =>
+      shared(JSON.stringify([id, input, options]), () => {
+        const form = (entryDrafts.find(id) ?? delivered.get(id))?.form;
         return inOrder(async () => {
-          const result = await deliver(member, { ...latest(draft), form }, input, options);
-          if (!result.isKept) await entryDrafts.remove(draft.id).catch(ignore);
-          return result;
+          const earlier = takeDelivered(id);
+          if (earlier) await entryDrafts.put(earlier);
+          const draft = entryDrafts.find(id);
+          if (!draft || !form) throw new Failure('gone');
+          return deliver(member, { ...draft, form }, input, options);
         });
       }),
 
     /** Sends saved drafts up as drafts, and looks for what was never confirmed. It never submits or resends. */
-    async catchUp(memberships: readonly Membership[]): Promise<void> {
-      for (const { id, companyId } of entryDrafts.getState().items) {
-        const member = memberships.find((candidate) => candidate.companyId === companyId);
-        if (member) await inOrder(() => catchUpOn(member, id)).catch(ignore);
-      }
+    async catchUp(): Promise<void> {
+      for (const { id } of entryDrafts.getState().items) await catchUpOn(id);
     },
   };
 }

@@ -33,14 +33,17 @@ export function createEntryUpload(context: WriteContext, owner: Owner, start: En
     async listLookAlikes(input) {
       // In every status: the draft that went missing may since have been submitted.
       const sameDay = await listAllEntries(system, companyId, { from: input.date, to: input.date });
-      return sameDay.filter((entry) => entry.createdBy === userId && isSameMemo(entry, input)).map(({ id }) => id);
+      const alike = sameDay.filter((entry) => entry.createdBy === userId && isSameMemo(entry, input));
+      // Oldest first: a draft that was killed just after claiming an entry comes back to the same one.
+      return alike.map(({ id }) => id).reverse();
     },
     async readIfSame(id, input) {
       const entry = await readEntry(context, owner, id);
       return entry && isSameContent(entry, input) ? entry : null;
     },
     create: (input, key) => system.createEntry(companyId, input, key),
-    remember: (attempt) => note({ attempt }),
+    // A draft that was discarded has nowhere to note an attempt, so it makes none.
+    remember: (attempt) => (entryDrafts.find(start.id) ? note({ attempt }) : Promise.reject(new Failure('gone'))),
     createKey: context.createId,
   };
 
@@ -96,10 +99,16 @@ export function createEntryUpload(context: WriteContext, owner: Owner, start: En
   }
 
   async function writeContent(current: EntryDetail | null, input: EntryInput): Promise<EntryDetail> {
-    if (current?.status === 'draft' && isSameContent(current, input)) return current;
-    if (current && context.hasFeature('entry-update'))
-      return confirmed(system.updateEntry(companyId, current.id, input));
-    return adopt(await attemptCreate(creator, input, progress.attempt));
+    const isAsTyped = current?.status === 'draft' && isSameContent(current, input);
+    if (!current || !(isAsTyped || context.hasFeature('entry-update')))
+      return adopt(await attemptCreate(creator, input, progress.attempt));
+
+    // A replacement that never arrived is no longer needed.
+    if (progress.attempt) await note({ attempt: null });
+    if (isAsTyped) return current;
+    // The edit may turn this entry into the twin of one that is unconfirmed.
+    await claim(current.id);
+    return confirmed(system.updateEntry(companyId, current.id, input));
   }
 
   async function submitDraft({ id }: EntryDetail): Promise<EntryDetail> {
@@ -125,13 +134,14 @@ export function createEntryUpload(context: WriteContext, owner: Owner, start: En
       });
       return { current, ending: { outcome: 'movedOn', entry: current } };
     }
-    await note({ isSubmitUnconfirmed: false, remote: null });
+    await note({ isSubmitUnconfirmed: false, isQueued: false, remote: null });
     await memory.noteDeleted(companyId, remote.id);
     return { current, ending: { outcome: 'gone' } };
   }
 
   async function run(input: EntryInput, { submit, mayResend }: UploadOptions): Promise<UploadResult> {
-    if (!(await settleAttempt()) && !mayResend) throw new Failure('notArrived');
+    const isResend = !(await settleAttempt());
+    if (isResend && !mayResend) throw new Failure('notArrived');
     await deleteObsolete();
     const { current, ending } = await readRemote();
     if (ending) return ending;
@@ -140,7 +150,8 @@ export function createEntryUpload(context: WriteContext, owner: Owner, start: En
       const entry = await writeContent(current, input);
       publishEntry(figures, owner, entry.id, entry);
       await deleteObsolete();
-      if (progress.remote?.id !== entry.id) return await run(input, { submit });
+      // The answer to a resend may be a replay, about an entry that has since changed or gone.
+      if (isResend || progress.remote?.id !== entry.id) return await run(input, { submit });
       return submit ? { outcome: 'submitted', entry: await submitDraft(entry) } : { outcome: 'saved', entry };
     } catch (error) {
       const latest = isFailure(error, 'conflict', 'gone') ? await readRemote() : null;

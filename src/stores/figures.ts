@@ -1,7 +1,7 @@
 import { hashKey, QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import { FRESH_FOR_MS, MAX_QUIET_WAIT_MS, SAVED_PAGES } from '../config/limits';
 import type { SavedCopy } from '../lib/savedCopy';
-import { Failure, gotNoAnswer, isFailure } from '../types/errors';
+import { Failure, gotNoAnswer, isFailure, waitAskedFor } from '../types/errors';
 import type { Owner } from '../types/session';
 
 export type Topic =
@@ -35,9 +35,6 @@ const firstPagesOf = (data: unknown) =>
     ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
     : data;
 
-const waitAskedFor = (error: unknown) =>
-  error instanceof Failure && error.kind === 'busy' ? error.details.retryAfterMs : undefined;
-
 export type Figures = ReturnType<typeof createFigures>;
 
 /** Every read passes through here, so the rules of the saved copy hold for all of them. */
@@ -56,15 +53,12 @@ export function createFigures(savedCopy: SavedCopy, isOnline: () => boolean) {
     }
   }
 
-  async function forget(queryKey: QueryKey, error: Error): Promise<void> {
+  function forget(queryKey: QueryKey, error: Error): Promise<void> {
     const prefix = hashKey(queryKey).slice(0, -1);
-    const queries = cache.findAll({ queryKey });
-    for (const query of queries) unsaved.delete(query);
-    await savedCopy.forget((key) => key.startsWith(prefix));
-    for (const query of queries) {
-      unsaved.delete(query);
+    for (const query of unsaved) if (query.queryHash.startsWith(prefix)) unsaved.delete(query);
+    for (const query of cache.findAll({ queryKey }))
       query.setState({ data: undefined, dataUpdatedAt: 0, status: 'error', error });
-    }
+    return savedCopy.forget((key) => key.startsWith(prefix));
   }
 
   const client: QueryClient = new QueryClient({

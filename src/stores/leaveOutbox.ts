@@ -1,3 +1,4 @@
+import { isSameJson } from '../lib/json';
 import { createSingleFlight, ignore } from '../lib/tasks';
 import { Failure, isFailure } from '../types/errors';
 import type { LeaveInput, LeaveRequest } from '../types/selfService';
@@ -57,7 +58,7 @@ export function createLeaveOutbox({ system, figures, leaveDrafts, createId }: Wr
     if (attempt && !found && !mayResend) throw new Failure('notArrived');
 
     const request = found ?? (await attemptCreate(creator, input, attempt));
-    const isEarlier = found !== null && !isSameLeave(found, input);
+    const isEarlier = found !== null && !isSameJson(attempt?.input, input);
     await (isEarlier ? creator.remember(null) : discard(companyId)).catch(ignore);
     publish(owner, request.id, request);
     return { request, isEarlier };

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createQueue, ignore } from '../lib/tasks';
+import { createQueue } from '../lib/tasks';
 import { packStored, unpackStored } from '../lib/versioned';
 import type { KeyValueStore } from '../types/device';
 import type { Language, Locale } from '../types/locale';
@@ -28,7 +28,8 @@ export function createPreferences(storage: KeyValueStore, onSaveFailed: () => vo
       storage
         .getItem(NAME)
         .then((text) => store.setState(text ? unpackStored(PreferencesSchema, text) : DEFAULTS))
-        .catch(ignore),
+        // The lock may have been on, and a failed read must not open it.
+        .catch(() => store.setState({ appLock: true })),
 
     update(change: Partial<Preferences>): void {
       store.setState(change);

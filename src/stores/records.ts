@@ -1,7 +1,7 @@
 import type { GenericSchema } from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { SavedCopy } from '../lib/savedCopy';
-import { createQueue } from '../lib/tasks';
+import { createQueue, ignore } from '../lib/tasks';
 import type { Vault } from '../lib/vault';
 import { packStored, unpackStored } from '../lib/versioned';
 import { Failure } from '../types/errors';
@@ -49,24 +49,38 @@ export function createRecords<Item extends { id: string }>(
   }
 
   /** Keystrokes that come while a write is under way share the next one. */
+  function write(id: string): Promise<void> {
+    const written = waiting.get(id) ?? inOrder(() => writeLatest(id));
+    waiting.set(id, written);
+    return written;
+  }
+
   function change(id: string, item: Item | null): Promise<void> {
     if (isClosed) return Promise.reject(new Failure('storage'));
-    const others = store.getState().items.filter((other) => other.id !== id);
-    store.setState({ items: item ? [...others, item] : others });
-    const write = waiting.get(id) ?? inOrder(() => writeLatest(id));
-    waiting.set(id, write);
-    return write;
+    // A record keeps its place, so a search finds the same one each time.
+    const byId = new Map(store.getState().items.map((other) => [other.id, other]));
+    if (item) byId.set(id, item);
+    else byId.delete(id);
+    store.setState({ items: [...byId.values()] });
+    return write(id);
+  }
+
+  function retryUnsaved(): void {
+    if (!isClosed) store.getState().unsavedIds.forEach((id) => write(id).catch(ignore));
   }
 
   return {
     ...store,
     find,
+    retryUnsaved,
     put: (item: Item) => change(item.id, item),
     remove: (id: string) => change(id, null),
 
     /** A record that cannot be read is left where it is: it may open at the next start. */
     async load(): Promise<void> {
-      const names = await vault.list(prefix).catch(() => []);
+      const names = await vault.list(prefix).catch(ignore);
+      // There may be some, so signing out must still warn.
+      if (!names) return store.setState({ unreadableCount: 1 });
       const results = await Promise.allSettled(
         names.map(async (name) => unpackStored(schema, (await vault.read(name)) ?? '')),
       );
@@ -76,6 +90,7 @@ export function createRecords<Item extends { id: string }>(
 
     /** Finishes the writes that were asked for, and takes no more. */
     close({ erase }: { erase: boolean }): Promise<void> {
+      retryUnsaved();
       isClosed = true;
       return inOrder(async () => (erase ? vault.remove(await vault.list(prefix)) : undefined));
     },

@@ -65,6 +65,8 @@ export function createRuntime(services: AppServices) {
       appLock.notePresence(presence);
       const state = session.getState();
       const desk = state.phase === 'signedIn' ? state.desk : null;
+      // The user may have been away to free some space, or be about to close the app.
+      desk?.retryUnsaved();
       if (presence === 'background') void desk?.figures.saveNow();
       if (presence === 'active' && wasInBackground) {
         desk?.connection.probeNow();

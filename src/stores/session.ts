@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { isSameJson } from '../lib/json';
 import { createSessionStorage } from '../lib/sessionStorage';
 import { createQueue, createSingleFlight, ignore } from '../lib/tasks';
 import { createTokenKeeper, type Tokens } from '../lib/tokens';
@@ -31,6 +32,7 @@ export function createSession(services: AppServices, language: () => Language) {
   // A sign-in waits until the session before it has been wiped.
   const inOrder = createQueue();
   const signingIn = createSingleFlight<undefined>();
+  let stops = 0;
   let live: { desk: Desk; revoke(): Promise<void> } | null = null;
 
   const connectWith = (address: string, accessToken = '', reportAnswered: ServerLink['reportAnswered'] = ignore) =>
@@ -58,10 +60,10 @@ export function createSession(services: AppServices, language: () => Language) {
       if (profile.memberships.length === 0) return void end('noAccess');
 
       const state = store.getState();
-      if (state.phase === 'signedIn' && JSON.stringify(state.profile) !== JSON.stringify(profile)) {
+      if (state.phase === 'signedIn' && !isSameJson(state.profile, profile)) {
         store.setState({ ...state, profile, companyId: pickCompany(profile, state.companyId) });
       }
-      await storage.save(keeper.refreshToken(), profile);
+      await storage.renew(keeper.refreshToken(), profile, desk.savedCopy);
     }
 
     const keeper = createTokenKeeper(tokens, {
@@ -70,8 +72,14 @@ export function createSession(services: AppServices, language: () => Language) {
       onRefused: () => void (isLive() && end('expired')),
     });
 
+    /** Once the session has ended nothing more is sent, and what comes back, a 401 included, is not acted on. */
+    async function whileLive<Reply>(request: () => Promise<Reply>): Promise<Reply> {
+      const check = () => (isLive() ? undefined : Promise.reject(new Failure('unreachable')));
+      return check() ?? request().finally(check);
+    }
+
     const withToken: ServerLink['withToken'] = (call) =>
-      keeper.withToken((token) => (isLive() ? call(token) : Promise.reject(new Failure('unreachable'))));
+      whileLive(() => keeper.withToken((token) => whileLive(() => call(token))));
 
     const desk: Desk = createDesk({ services, vault, link: { address, language, withToken }, profile: () => profile });
     live = {
@@ -90,7 +98,7 @@ export function createSession(services: AppServices, language: () => Language) {
 
     const profile = { serverAddress, user, memberships, features: features ?? [] };
     await inOrder(async () => {
-      await storage.save(tokens.refreshToken, profile);
+      await storage.begin(tokens.refreshToken, profile);
       await open(profile, tokens);
     });
   }
@@ -100,7 +108,9 @@ export function createSession(services: AppServices, language: () => Language) {
 
     /** Needs no network. A session with any other server is wiped. */
     async resume(serverAddress: Promise<string | null>): Promise<void> {
+      const stopsBefore = stops;
       const [stored, address] = await Promise.all([storage.load(), serverAddress]);
+      if (stops !== stopsBefore) return;
       await (stored?.profile.serverAddress === address ? open(stored.profile, stored) : end(null));
     },
 
@@ -125,6 +135,7 @@ export function createSession(services: AppServices, language: () => Language) {
 
     /** Stops all work, and leaves what is stored as it is. */
     async stop(): Promise<void> {
+      stops++;
       const closing = live?.desk;
       live = null;
       await closing?.close({ erase: false });

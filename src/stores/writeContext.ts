@@ -1,5 +1,5 @@
 import type { CompanySystem } from '../services/companySystem';
-import type { Feature } from '../types/session';
+import type { Feature, Membership } from '../types/session';
 import type { EntryDraft, LeaveDraft } from '../types/stored';
 import type { Figures } from './figures';
 import type { Memory } from './memory';
@@ -12,6 +12,7 @@ export type WriteContext = {
   entryDrafts: Records<EntryDraft>;
   leaveDrafts: Records<LeaveDraft>;
   memory: Memory;
+  memberOf(companyId: string): Membership | undefined;
   hasFeature(feature: Feature): boolean;
   createId(): string;
 };

@@ -66,6 +66,10 @@ export function gotNoAnswer(error: unknown): boolean {
   return isFailure(error, 'unreachable', 'timeout');
 }
 
+export function waitAskedFor(error: unknown): number | undefined {
+  return error instanceof Failure && error.kind === 'busy' ? error.details.retryAfterMs : undefined;
+}
+
 /** Only a 4xx proves that a write was not stored. After any other failure it may have been. */
 export function wasTurnedAway(error: unknown): boolean {
   const status = error instanceof Failure ? error.details.status : undefined;

@@ -58,7 +58,8 @@ export const EntryDraftSchema = v.object({
 export const LeaveDraftSchema = v.object({
   id: text,
   companyId: text,
-  form: LeaveInputSchema,
+  /** The type is empty until the balances have loaded. */
+  form: v.object({ ...LeaveInputSchema.entries, leaveTypeId: text }),
   attempt: attemptOf(LeaveInputSchema),
 });
 

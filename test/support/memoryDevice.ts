@@ -61,3 +61,38 @@ export function createMemoryDevice(overrides: Partial<Device> = {}): MemoryDevic
     ...overrides,
   };
 }
+
+export const storedBytes = ({ stored }: MemoryDevice): number =>
+  [...stored].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
+
+/** Refuses any write that would take storage past `limit`. Returns the function that makes room again. */
+export function limitStorage(device: MemoryDevice, limit: number): () => void {
+  const { setItem } = device.storage;
+  device.storage.setItem = async (key, value) => {
+    const growth = value.length - (device.stored.get(key)?.length ?? -key.length);
+    if (storedBytes(device) + growth > limit) throw new Error('database or disk is full');
+    await setItem(key, value);
+  };
+  return () => void (device.storage.setItem = setItem);
+}
+
+/** One run of the app. After the kill, no guarded call starts and none comes back. */
+export function createProcess() {
+  let stepsLeft = Infinity;
+  const step = () => (stepsLeft-- > 0 ? undefined : new Promise<never>(() => undefined));
+
+  return {
+    isKilled: () => stepsLeft < 0,
+    /** A guarded call is two steps: it starts, and it comes back. */
+    killAfter: (steps: number) => void (stepsLeft = Math.min(steps, stepsLeft)),
+
+    guard<Api extends object>(api: Api): Api {
+      const calls = api as Record<string, (...args: unknown[]) => Promise<unknown>>;
+      const guarded = Object.keys(calls).map((name) => [
+        name,
+        (...args: unknown[]) => step() ?? calls[name]?.(...args).finally(step),
+      ]);
+      return Object.fromEntries(guarded) as Api;
+    },
+  };
+}

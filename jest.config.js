@@ -14,6 +14,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{screens,phone}/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 });

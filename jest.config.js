@@ -7,7 +7,6 @@ const untranspiled = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
 ];
 
 const onPhone = (platform) => ({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import type { Change } from '../domain/change';
@@ -12,8 +11,7 @@ export const VERDICT_INKS = { good: 'success', bad: 'danger', neutral: 'muted' }
 
 /** Whether a change is good is said in a word as well as in colour. */
 export function ChangeLine({ change: { amountMinor, fraction, verdict }, align = 'end' }: Props) {
-  const { t } = useTranslation();
-  const { format } = useLook();
+  const { t, format } = useLook();
   const color = VERDICT_INKS[verdict];
   return (
     <View style={[styles.line, align === 'end' && styles.atEnd]}>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { useLook } from '../context/LookContext';
@@ -8,8 +7,7 @@ import { MAX_LABEL_SCALE } from './ActionButton';
 type Props = { label: string; onPress(): void; isSelected?: boolean; style?: ViewStyle };
 
 export function Chip({ label, onPress, isSelected = false, style }: Props) {
-  const { t } = useTranslation();
-  const { paint, ink, direction } = useLook();
+  const { t, paint, ink, direction } = useLook();
   return (
     <PaperChip
       mode="outlined"

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -13,8 +12,7 @@ import { Text } from './Text';
 type Props = { label: string; error?: string; value: Day | null; onChange(day: Day): void };
 
 export function DayField({ label, error, value, onChange }: Props) {
-  const { t } = useTranslation();
-  const { format, language, isDark } = useLook();
+  const { t, format, language, isDark } = useLook();
   const { DateInput } = useRuntime().device;
   const valueText = value ? format.day(value) : t('periods.chooseDay');
   const box = useFieldBox(Boolean(error));

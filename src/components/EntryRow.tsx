@@ -1,7 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import type { Entry } from '../types/journal';
@@ -22,8 +21,7 @@ type Props = {
 };
 
 export const EntryRow = memo(function EntryRow({ entry, onPress, ruled = false, isOpen = false, isChecked }: Props) {
-  const { t } = useTranslation();
-  const { paint, format } = useLook();
+  const { t, paint, format } = useLook();
   const isCheckbox = isChecked !== undefined;
 
   return (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../context/RuntimeContext';
+import { useWording } from '../hooks/app';
 import { describeFailure } from '../i18n/failures';
 import { isFailure } from '../types/errors';
 import { Callout, type Offer } from './Callout';
@@ -8,7 +8,7 @@ type Props = { error: unknown; onRetry(): void; title?: string };
 
 /** What the user can do about a failure. Signing in again picks up a changed role. */
 export function useRemedy(error: unknown, onRetry: () => void): Offer {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { session } = useRuntime();
   return isFailure(error, 'forbidden', 'unauthorized')
     ? { label: t('session.signInAgain'), onPress: () => void session.askToSignIn() }
@@ -16,7 +16,7 @@ export function useRemedy(error: unknown, onRetry: () => void): Offer {
 }
 
 export function FailureCallout({ error, onRetry, title }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const remedy = useRemedy(error, onRetry);
   return (
     <Callout

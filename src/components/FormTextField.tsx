@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MAX_TEXT_LENGTH } from '../config/limits';
 import { isBlank, isTooLong } from '../domain/text';
+import { useWording } from '../hooks/app';
 import { TextField, type TextFieldProps } from './TextField';
 
 type Props<Form extends FieldValues> = Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'> & {
@@ -13,7 +13,7 @@ type Props<Form extends FieldValues> = Omit<TextFieldProps, 'value' | 'onChangeT
 
 /** Text past the limit gets a message and is never cut, so nothing that was pasted is lost. */
 export function FormTextField<Form extends FieldValues>({ control, name, ifBlank, error, ...rest }: Props<Form>) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const validate = (text: string) => !isTooLong(text) && !(ifBlank && isBlank(text));
   const {
     field: { value, onChange, ref },

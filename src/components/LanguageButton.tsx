@@ -1,5 +1,4 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -10,8 +9,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export function LanguageButton() {
-  const { t } = useTranslation();
-  const { language } = useLook();
+  const { t, language } = useLook();
   const { preferences } = useRuntime();
   return (
     <Tappable

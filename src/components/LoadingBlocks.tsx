@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { radius, space } from '../theme';
@@ -10,8 +9,7 @@ export function LoadingLine({ width }: { width: `${number}%` }) {
 
 /** The outline of content that is on its way. */
 export function LoadingBlocks() {
-  const { t } = useTranslation();
-  const { paint } = useLook();
+  const { t, paint } = useLook();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={flow.stack}>
       {(['70%', '55%', '80%'] as const).map((width) => (

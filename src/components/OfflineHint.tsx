@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../hooks/app';
+import { useIsOnline, useWording } from '../hooks/app';
 import { Text } from './Text';
 
 /** Says why the buttons beside it are disabled. */
 export function OfflineHint() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return useIsOnline() ? null : (
     <Text size="caption" color="warning" align="center">
       {t('offline.actionNeedsConnection')}

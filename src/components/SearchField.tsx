@@ -1,14 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { MAX_SEARCH_LENGTH } from '../config/limits';
+import { useWording } from '../hooks/app';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
 type Props = { label: string; placeholder: string; value: string; onChange(text: string): void; autoFocus?: boolean };
 
 export function SearchField({ label, onChange, ...rest }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <TextField
       icon={Search}

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLook } from '../context/LookContext';
@@ -9,8 +8,7 @@ import { Announced } from './Announced';
 import { flow } from './flow';
 
 export function Snackbar() {
-  const { t } = useTranslation();
-  const { colors } = useLook();
+  const { t, colors } = useLook();
   const { notices } = useRuntime();
   const { notice } = useStore(notices);
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../hooks/app';
 import type { Tone } from '../theme';
 import type { EntryStatus } from '../types/journal';
 import { Pill } from './Pill';
@@ -12,6 +12,6 @@ const TONES: Record<EntryStatus, Tone> = {
 };
 
 export function StatusPill({ status }: { status: EntryStatus }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <Pill tone={TONES[status]} label={t(`journal.status.${status}`)} />;
 }

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWording } from '../hooks/app';
 import { sizes, space } from '../theme';
 import { flow } from './flow';
 import { Glyph } from './Glyph';
@@ -30,7 +30,7 @@ export const TREE_INDENT_WIDTH = INDENT * MAX_INDENTS + space.ms;
 
 /** A group's name folds it, and its figure leads to the account. All of any other row leads to the account. */
 export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, footnote, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const isGroup = isOpen !== undefined;
   const row = [
     flow.spread,

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Format } from '../i18n/format';
+import type { Wording } from '../i18n/translator';
 import type { Colors, Tone } from '../theme';
 import type { Language } from '../types/locale';
 import { useRequired } from './required';
@@ -34,15 +34,15 @@ export function createPaints(colors: Colors) {
   };
 }
 
-export type Look = ReturnType<typeof createPaints> & {
-  colors: Colors;
-  isDark: boolean;
-  language: Language;
-  direction: 'ltr' | 'rtl';
-  format: Format;
-  windowWidth: number;
-  fontScale: number;
-};
+export type Look = ReturnType<typeof createPaints> &
+  Wording & {
+    colors: Colors;
+    isDark: boolean;
+    language: Language;
+    direction: 'ltr' | 'rtl';
+    windowWidth: number;
+    fontScale: number;
+  };
 
 export type Ink = keyof Look['ink'];
 

@@ -14,10 +14,13 @@ const balancesSource = ({ desk, member }: Workspace): Source<Account[]> => ({
   queryFn: () => desk.system.listAccounts(member.companyId),
 });
 
-export const chartSource = (workspace: Workspace): Source<Account[]> => ({
+const chartSource = (workspace: Workspace): Source<Account[]> => ({
   ...balancesSource(workspace),
   staleTime: CHART_FRESH_FOR_MS,
 });
+
+export const prefetchChart = (workspace: Workspace) =>
+  workspace.desk.figures.client.prefetchQuery(chartSource(workspace));
 
 /** The chart with today's balances. */
 export const useAccountBalances = () => useRead(balancesSource(useWorkspace()));
@@ -59,5 +62,5 @@ export function useLedger(id: string, period: PeriodChoice) {
     const range = rangeOf(period);
     return { ...(await desk.system.getLedger(member.companyId, id, range, cursor)), range };
   }
-  return usePagedRead(keyOf(member, 'ledger', id, period), fetchPage, idOfLedgerLine);
+  return usePagedRead({ queryKey: keyOf(member, 'ledger', id, period), fetchPage, idOf: idOfLedgerLine });
 }

@@ -1,5 +1,4 @@
 import { use, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 import { roleCan, type Ability } from '../config/roles';
 import { useLook } from '../context/LookContext';
@@ -14,7 +13,7 @@ import type { Phrase } from '../stores/notices';
 import type { Preferences } from '../types/stored';
 import type { Day, OpenRange } from '../types/wire';
 
-export const useWording = (): Wording => ({ t: useTranslation().t, format: useLook().format });
+export const useWording = (): Wording => useLook();
 
 export const useToday = (): Day => dayOf(useRuntime().device.now());
 

@@ -4,13 +4,13 @@ import { actionsOn, awaitsDecisionBy } from '../domain/entryActions';
 import { idOfEntry, listAllEntries } from '../services/allEntries';
 import { keyOf } from '../stores/figures';
 import { memoryOf } from '../stores/memory';
-import type { Entry, EntryDetail, EntryFilter } from '../types/journal';
+import type { Entry, EntryDetail, EntryFilter, EntryPage } from '../types/journal';
 import type { Read } from '../types/read';
 import type { Membership } from '../types/session';
 import type { EntryDraft } from '../types/stored';
 import type { Day } from '../types/wire';
 import { useCan, useStoreWhileShown } from './app';
-import { usePagedRead, useRead, type Source } from './reads';
+import { pagedOptions, usePagedRead, useRead, type PagedSource, type Source } from './reads';
 
 const entrySource = ({ desk, member }: Workspace, id: string): Source<EntryDetail> => ({
   queryKey: keyOf(member, 'entry', id),
@@ -25,14 +25,16 @@ const allEntriesSource = ({ desk, member }: Workspace, filter: EntryFilter): Sou
 const sameDaySource = (workspace: Workspace, day: Day | undefined) =>
   allEntriesSource(workspace, { from: day, to: day });
 
-export function useEntries(filter: EntryFilter) {
-  const { desk, member } = useWorkspace();
-  return usePagedRead(
-    keyOf(member, 'entries', 'pages', filter),
-    (cursor) => desk.system.listEntries(member.companyId, filter, cursor),
-    idOfEntry,
-  );
-}
+const pagesSource = ({ desk, member }: Workspace, filter: EntryFilter): PagedSource<Entry, EntryPage> => ({
+  queryKey: keyOf(member, 'entries', 'pages', filter),
+  fetchPage: (cursor) => desk.system.listEntries(member.companyId, filter, cursor),
+  idOf: idOfEntry,
+});
+
+export const useEntries = (filter: EntryFilter) => usePagedRead(pagesSource(useWorkspace(), filter));
+
+export const prefetchJournal = (workspace: Workspace) =>
+  workspace.desk.figures.client.prefetchInfiniteQuery(pagedOptions(pagesSource(workspace, {})));
 
 export const useEntry = (id: string) => useRead(entrySource(useWorkspace(), id));
 

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { use, useEffect, useMemo } from 'react';
 import { DataTimeContext, ScreenFocusContext } from '../context/ScreenContext';
 import { cursorAfter, distinctItems, type Page } from '../domain/pages';
@@ -26,18 +32,26 @@ export function useRead<Data>(source: Source<Data>, enabled = true): Read<Data> 
   return enabled ? read : { ...read, data: undefined, error: null, fetchedAt: null };
 }
 
-export function usePagedRead<Item, Reply extends Page<Item>>(
-  queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Reply>,
-  idOf: (item: Item) => string,
-): Read<Item[]> & { paging: Paging; firstPage: Reply | undefined } {
-  const result = useInfiniteQuery({
+export type PagedSource<Item, Reply> = {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined): Promise<Reply>;
+  idOf(item: Item): string;
+};
+
+export function pagedOptions<Item, Reply extends Page<Item>>({ queryKey, fetchPage, idOf }: PagedSource<Item, Reply>) {
+  return infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (_, pages) => cursorAfter(pages, idOf),
-    subscribed: use(ScreenFocusContext),
   });
+}
+
+export function usePagedRead<Item, Reply extends Page<Item>>(
+  source: PagedSource<Item, Reply>,
+): Read<Item[]> & { paging: Paging; firstPage: Reply | undefined } {
+  const { idOf } = source;
+  const result = useInfiniteQuery({ ...pagedOptions(source), subscribed: use(ScreenFocusContext) });
   const read = toRead(result);
   const pages = read.data?.pages;
   const data = useMemo(() => pages && distinctItems(pages, idOf), [pages, idOf]);

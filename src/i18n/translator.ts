@@ -27,6 +27,13 @@ const formatter: FormatterModule = {
   },
 };
 
+/** Looks each plain text up once, however many rows of a list show it. */
+export function remembering(t: TFunction): TFunction {
+  const lookUp = t as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  return ((key: string, values?: object) => (values ? lookUp(key, values) : (known[key] ??= lookUp(key)))) as TFunction;
+}
+
 export function createTranslator(locale: Locale) {
   const translator = createInstance().use(formatter);
   void translator.init({

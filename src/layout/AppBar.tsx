@@ -3,7 +3,6 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flow } from '../components/flow';
@@ -16,14 +15,14 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useLook } from '../context/LookContext';
 import { useWorkspace } from '../context/WorkspaceContext';
+import { useWording } from '../hooks/app';
 import { CompanyModal } from '../modals/CompanyModal';
 import { radius, sizes, space } from '../theme';
 
 type Props = { onBack?(): void; onOpenSettings(): void };
 
 export function AppBar({ onBack, onOpenSettings }: Props) {
-  const { t } = useTranslation();
-  const { paint, format } = useLook();
+  const { t, paint, format } = useLook();
   const { company, member, profile } = useWorkspace();
   const { top } = useSafeAreaInsets();
   const [isSwitching, setSwitching] = useState(false);
@@ -60,7 +59,7 @@ export function AppBar({ onBack, onOpenSettings }: Props) {
 }
 
 function RefreshButton() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { desk } = useWorkspace();
   const isFetching = useIsFetching({ type: 'active' }) > 0;
   return (

@@ -2,23 +2,25 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { I18nManager, useColorScheme, useWindowDimensions } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { Directed } from '../components/Directed';
 import { flow } from '../components/flow';
 import { createPaints, LookContext, type Look } from '../context/LookContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { usePreferences } from '../hooks/app';
 import { createFormat, directionOf, languageOf } from '../i18n/format';
-import { createTranslator } from '../i18n/translator';
+import { createTranslator, remembering } from '../i18n/translator';
 import { palettes } from '../theme';
 
 function createTheme(isDark: boolean) {
   const colors = isDark ? palettes.dark : palettes.light;
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  const paper: MD3Theme = {
-    ...base,
+  // Not built on Paper's own themes: its Babel plugin does not know them, and would bundle the whole library.
+  const paper = {
+    dark: isDark,
     colors: {
-      ...base.colors,
+      surface: colors.surface,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondary,
       primary: colors.primary,
       outline: colors.border,
       backdrop: colors.scrim,
@@ -46,11 +48,12 @@ export function LookProvider({ children }: { children: ReactNode }) {
       ...theme.look,
       language: languageOf(locale),
       direction,
+      t: remembering(translator.t),
       format: createFormat(locale),
       windowWidth,
       fontScale,
     }),
-    [theme, locale, direction, windowWidth, fontScale],
+    [theme, translator, locale, direction, windowWidth, fontScale],
   );
 
   // This reaches only what the system draws, and only from the next launch.

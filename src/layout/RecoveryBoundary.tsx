@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { flow } from '../components/flow';
 import { PageMessage } from '../components/PageMessage';
+import { useWording } from '../hooks/app';
 
 /** Drafts live below the screens, so a screen that throws takes none with it. */
 export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasThrown: boolean }> {
@@ -23,7 +23,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasTh
 }
 
 function Recovery({ onRetry }: { onRetry(): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View style={[flow.fill, flow.centred]}>
       <PageMessage

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { flow } from '../components/flow';
 import { useLook } from '../context/LookContext';
@@ -13,6 +13,8 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   const { paint } = useLook();
   const { company } = useWorkspace();
   const isFocused = useIsFocused();
+  // The screens that come and go catch up after the move has been drawn.
+  const isWatched = useDeferredValue(isFocused);
   const [shownCompanyId, setShownCompanyId] = useState(company.id);
   if (isFocused && shownCompanyId !== company.id) setShownCompanyId(company.id);
 
@@ -28,7 +30,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
       {isFocused && (
         <OfflineBanner fetchedAt={dataTimes.length > 0 ? Math.min(...dataTimes.map(({ at }) => at)) : null} />
       )}
-      <ScreenFocusContext value={isFocused}>
+      <ScreenFocusContext value={isWatched}>
         <DataTimeContext value={showDataTime}>
           {shownCompanyId === company.id && <RecoveryBoundary key={company.id}>{children}</RecoveryBoundary>}
         </DataTimeContext>

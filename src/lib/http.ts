@@ -1,4 +1,4 @@
-import { create, isAxiosError, type AxiosResponse } from 'axios';
+import { create, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '../config/limits';
 import { Failure, failureForStatus, waitAskedFor } from '../types/errors';
@@ -23,12 +23,17 @@ type Request = {
 export type Http = <Reply>(endpoint: Endpoint<Reply>, request: Request) => Promise<Reply>;
 
 export function createHttp(link: ServerLink): Http {
-  const client = create({ baseURL: link.address, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  // With credentials, a phone would keep the server's cookies on disk, and send them for the next user.
+  const client = create({ baseURL: link.address, validateStatus: null, withCredentials: false });
   let readsResumeAt = 0;
 
   async function exchange(endpoint: Endpoint, request: Request, accessToken?: string): Promise<AxiosResponse<unknown>> {
+    // Not axios's own time-out: iOS counts only idle time, and Android reports it as a network error.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await client.request<unknown>({
+        signal: deadline.signal,
         method: endpoint.method,
         url: endpoint.path.replace('{id}', () => encodeURIComponent(request.id ?? '')),
         params: request.query,
@@ -43,10 +48,12 @@ export function createHttp(link: ServerLink): Http {
       });
       link.reportAnswered(true);
       return response;
-    } catch (error) {
+    } catch {
       link.reportAnswered(false);
       // Axios's error holds the token and the body, so it ends here.
-      throw new Failure(isAxiosError(error) && error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
+      throw new Failure(deadline.signal.aborted ? 'timeout' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
     }
   }
 

@@ -6,7 +6,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { flow } from '../components/flow';
 import { Glyph } from '../components/Glyph';
@@ -34,8 +33,7 @@ function watchKeyboard(listener: () => void): () => void {
 
 /** The stock bar clips Arabic labels. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
-  const { paint, colors, format } = useLook();
+  const { t, paint, colors, format } = useLook();
   const waiting = useWaitingEntries().data?.length ?? 0;
   const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   if (state.routes.length < 2 || isTyping) return null;

@@ -15,13 +15,14 @@ export function createRuntime(services: AppServices) {
   const session = createSession(services, () => (locale() === 'en' ? 'en' : 'ar'));
   const appLock = createAppLock(device.now);
   let wasInBackground = false;
+  let systemLanguage = device.systemLanguage();
 
   function locale(): Locale {
     const state = session.getState();
     return chooseLocale(
       preferences.getState(),
       state.phase === 'signedIn' ? state.profile.user.locale : null,
-      device.systemLanguage(),
+      systemLanguage,
     );
   }
 
@@ -62,6 +63,7 @@ export function createRuntime(services: AppServices) {
     start: () => session.resume(preferences.load().then(serverAddress)),
 
     notePresence(presence: Presence): void {
+      systemLanguage = device.systemLanguage();
       appLock.notePresence(presence);
       const state = session.getState();
       const desk = state.phase === 'signedIn' ? state.desk : null;

@@ -3,6 +3,7 @@ import { FlatList, Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'r
 import { flow } from '../components/flow';
 import { PageHeading } from '../components/PageHeading';
 import { space } from '../theme';
+import { LONG_LIST } from './ListPage';
 import { Page, pageStyles, type PageProps } from './Page';
 import { useFieldInView } from './useFieldInView';
 
@@ -16,7 +17,6 @@ type Props<Row> = PageProps & {
   children: ReactNode;
 };
 
-// Not FlashList: it would reuse a row, and the field being typed in with it, for another line.
 export function FormPage<Row extends { id: string }>({
   heading,
   isSending,
@@ -48,12 +48,12 @@ export function FormPage<Row extends { id: string }>({
           ref={list}
           data={rows}
           renderItem={renderItem}
-          initialNumToRender={4}
+          {...LONG_LIST}
+          initialNumToRender={3}
           maxToRenderPerBatch={2}
-          windowSize={7}
           removeClippedSubviews={false}
           onScroll={onScroll}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={pageStyles.column}
           ListHeaderComponent={
             <View style={pageStyles.top}>

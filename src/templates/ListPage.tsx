@@ -1,10 +1,9 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
 import { ActionButton } from '../components/ActionButton';
 import { FailureCallout } from '../components/FailureCallout';
+import { Later } from '../components/Later';
 import { PageHeading } from '../components/PageHeading';
 import { PageMessage, type PageMessageProps } from '../components/PageMessage';
 import { useLook } from '../context/LookContext';
@@ -21,9 +20,9 @@ type Props<Item> = PageProps & {
   /** The next page waits for a press, where scrolling would fetch them all. */
   pagesOnRequest?: boolean;
   idOf(item: Item): string;
-  /** Rows of one shape are reused for each other. */
-  shapeOf?(item: Item): string;
   renderRow(item: Item): ReactNode;
+  /** How many rows show at first on a phone. The rest are drawn after them. */
+  firstRows?: number;
   /** Each row brings its own card. Otherwise they share one. */
   rowsAreCards?: boolean;
   empty?: PageMessageProps;
@@ -32,77 +31,79 @@ type Props<Item> = PageProps & {
   below?: ReactNode;
 };
 
+/** Only rows within two screens are mounted, a few at a time, and `strictMode` keeps those from being drawn again. */
+export const LONG_LIST = {
+  windowSize: 5,
+  maxToRenderPerBatch: 4,
+  updateCellsBatchingPeriod: 20,
+  strictMode: true,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
 export function ListPage<Item>({
   heading,
   read,
   paging,
   pagesOnRequest,
   idOf,
-  shapeOf,
   renderRow,
+  firstRows = 7,
   rowsAreCards,
   empty,
   above,
   below,
   ...page
 }: Props<Item>) {
-  const { t } = useTranslation();
-  const { paint } = useLook();
+  const { t, paint } = useLook();
   const refreshControl = usePullToRefresh();
-  const count = read.data?.length ?? 0;
+  const last = read.data?.at(-1);
+  const isEmpty = read.data?.length === 0;
   // An error never looks like an empty list.
-  const isMissing = !read.data || (count === 0 && read.error !== null && !gotNoAnswer(read.error));
+  const isMissing = !read.data || (isEmpty && read.error !== null && !gotNoAnswer(read.error));
   const more = paging?.hasMore ? paging : undefined;
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={pageStyles.column}>
-        <View
-          style={
-            rowsAreCards
-              ? index > 0 && styles.apart
-              : [
-                  styles.row,
-                  paint.surface,
-                  index === 0 ? styles.first : paint.ruled,
-                  index === count - 1 && styles.last,
-                ]
-          }
-        >
-          {renderRow(item)}
-        </View>
+      <View
+        style={
+          rowsAreCards
+            ? index > 0 && styles.apart
+            : [styles.row, paint.surface, index === 0 ? styles.first : paint.ruled, item === last && styles.last]
+        }
+      >
+        {renderRow(item)}
       </View>
     ),
-    [rowsAreCards, paint, count, renderRow],
+    [rowsAreCards, paint, last, renderRow],
   );
 
   return (
     <Page {...page}>
-      <FlashList
+      <FlatList
+        {...LONG_LIST}
         tabIndex={0}
         data={read.data}
         keyExtractor={idOf}
-        getItemType={shapeOf}
         renderItem={renderItem}
-        renderScrollComponent={ScrollView}
+        initialNumToRender={firstRows}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={KEEP_OFFSET}
-        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageStyles.column}
         onEndReached={more && !more.error && !pagesOnRequest ? more.loadMore : undefined}
-        onEndReachedThreshold={1.5}
         ListHeaderComponent={
-          <View style={[pageStyles.column, pageStyles.top]}>
+          <View style={pageStyles.top}>
             <PageHeading {...heading} />
             {above}
             {isMissing ? <MissingData read={read} /> : <DataAge read={read} />}
-            {!isMissing && count === 0 && empty && <PageMessage {...empty} />}
+            {!isMissing && isEmpty && empty && <PageMessage {...empty} />}
           </View>
         }
         ListFooterComponent={
-          <View style={[pageStyles.column, pageStyles.bottom, Boolean(page.floating) && pageStyles.clearOfFloating]}>
-            {more?.error && <FailureCallout error={more.error} onRetry={more.loadMore} />}
-            {more && !more.error && <ActionButton kind="link" label={t('common.loadMore')} onPress={more.loadMore} />}
-            {below}
+          <View style={[pageStyles.bottom, Boolean(page.floating) && pageStyles.clearOfFloating]}>
+            <Later>
+              {more?.error && <FailureCallout error={more.error} onRetry={more.loadMore} />}
+              {more && !more.error && <ActionButton kind="link" label={t('common.loadMore')} onPress={more.loadMore} />}
+              {below}
+            </Later>
           </View>
         }
       />
@@ -110,12 +111,14 @@ export function ListPage<Item>({
   );
 }
 
-/** A new row at the top must show, not slide in above what is on screen. */
-export const KEEP_OFFSET = { disabled: true };
-
 const styles = StyleSheet.create({
   apart: { marginTop: space.ms },
-  row: { borderStartWidth: 1, borderEndWidth: 1, overflow: 'hidden' },
-  first: { borderTopWidth: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
+  row: { borderStartWidth: 1, borderEndWidth: 1 },
+  first: { borderTopWidth: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card, overflow: 'hidden' },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomStartRadius: radius.card,
+    borderBottomEndRadius: radius.card,
+    overflow: 'hidden',
+  },
 });

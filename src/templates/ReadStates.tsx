@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FailureCallout, useRemedy } from '../components/FailureCallout';
 import { LoadingBlocks } from '../components/LoadingBlocks';
 import { PageMessage } from '../components/PageMessage';
@@ -16,7 +15,7 @@ type Props = { read: Read<unknown> };
 
 /** Stands in place of data that has not come: loading, offline or an error. */
 export function MissingData({ read: { error, retry } }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const offer = useRemedy(error, retry);
 
   if (!error) return <LoadingBlocks />;

@@ -16,7 +16,6 @@ import type { Account } from '../../types/accounts';
 import { AccountRow } from './AccountRow';
 
 const idOf = ({ item }: TreeNode<Account>) => item.id;
-const shapeOf = (node: TreeNode<Account>) => (hasChildren(node) ? 'group' : 'leaf');
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
   const { t } = useTranslation();
@@ -56,7 +55,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
       heading={{ eyebrow: t('tabs.Reports'), title: t('accounts.title') }}
       read={{ ...chart, data: rows }}
       idOf={idOf}
-      shapeOf={shapeOf}
+      firstRows={10}
       renderRow={renderRow}
       empty={
         marks

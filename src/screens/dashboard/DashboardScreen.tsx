@@ -1,10 +1,14 @@
 import { useCallback, useState } from 'react';
+import { Later } from '../../components/Later';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { PRESET_OF_DASHBOARD } from '../../domain/periods';
+import { prefetchChart } from '../../hooks/accounts';
 import { useCan, useWording } from '../../hooks/app';
+import { prefetchJournal } from '../../hooks/journal';
 import { useDashboard, useEarlierFigures } from '../../hooks/reports';
+import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { describeRange } from '../../i18n/reportWords';
 import type { TabProps } from '../../navigation/routes';
 import { DetailPage } from '../../templates/DetailPage';
@@ -26,6 +30,8 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
   const [period, setPeriod] = useState<DashboardPeriod>('mtd');
   const { dashboard, range } = useDashboard(period);
   const { earlier, earlierRange } = useEarlierFigures(period, range);
+  useFetchAhead(dashboard.data !== undefined, prefetchJournal);
+  useFetchAhead(dashboard.data !== undefined, prefetchChart);
 
   const openEntry = useCallback(
     (listed: Entry) => navigation.navigate('Entry', { id: listed.id, listed }),
@@ -62,19 +68,15 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
           ` ${t('periods.against', { range: describeRange(earlierRange, false, wording) })}`}
       </Text>
       <Loaded read={dashboard}>
-        {(data) => (
-          <>
-            <FigureCards figures={data} earlier={earlier.data} onPress={openStatement} />
-            <RejectedCard />
-          </>
-        )}
+        {(data) => <FigureCards figures={data} earlier={earlier.data} onPress={openStatement} />}
       </Loaded>
       <LocalDrafts />
       {dashboard.data && (
-        <>
+        <Later>
+          <RejectedCard />
           <PendingCard entries={dashboard.data.pendingEntries} onOpen={openEntry} onSeeAll={seeAllPending} />
           <ActivityCard activity={dashboard.data.recentActivity} onOpenEntry={openEntryById} />
-        </>
+        </Later>
       )}
     </DetailPage>
   );

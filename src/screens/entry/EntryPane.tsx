@@ -13,7 +13,7 @@ import { EntryActions } from './EntryActions';
 import { EntryHistory } from './EntryHistory';
 import { EntryNotices } from './EntryNotices';
 import { EntrySummary } from './EntrySummary';
-import { idOfTableRow, renderTableRow, shapeOfTableRow, tableRowsOf } from './LinesTable';
+import { idOfTableRow, renderTableRow, tableRowsOf } from './LinesTable';
 import { ReviewNotes } from './ReviewNotes';
 
 type Props = { id: string; listed?: Entry; onDecided?(): void; onDeleted(): void; children?: ReactNode };
@@ -50,7 +50,7 @@ export function EntryPane({ id, listed, onDecided, onDeleted, children }: Props)
       }}
       read={{ ...read, data: rows }}
       idOf={idOfTableRow}
-      shapeOf={shapeOfTableRow}
+      firstRows={4}
       renderRow={renderTableRow}
       above={
         <>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { Fact } from '../../components/Fact';
@@ -29,7 +28,6 @@ export function tableRowsOf(lines: Line[]): TableRow[] {
 }
 
 export const idOfTableRow = ({ id }: TableRow): string => id;
-export const shapeOfTableRow = ({ shape }: TableRow): string => shape;
 
 export function renderTableRow(row: TableRow): ReactNode {
   if (row.shape === 'head') return <Head />;
@@ -46,8 +44,7 @@ function Columns({ debit, credit }: { debit: ReactNode; credit: ReactNode }) {
 }
 
 function Head() {
-  const { t } = useTranslation();
-  const { paint } = useLook();
+  const { t, paint } = useLook();
   const title = (label: string) => (
     <Text size="caption" bold color="secondary">
       {label}
@@ -91,7 +88,7 @@ function LineRow({ line: { accountId, description, debitMinor, creditMinor } }: 
 }
 
 function TotalsRow({ totals: { debitMinor, creditMinor } }: { totals: Totals }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View style={[flow.inset, flow.tight]}>
       <Fact isTotal label={t('entry.totalDebit')}>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { PageMessage } from '../../components/PageMessage';
 import { SearchField } from '../../components/SearchField';
@@ -13,7 +12,7 @@ import { useChart } from '../../hooks/accounts';
 import { useWording } from '../../hooks/app';
 import { useMemory } from '../../hooks/journal';
 import { Sheet } from '../../modals/Sheet';
-import { KEEP_OFFSET } from '../../templates/ListPage';
+import { LONG_LIST } from '../../templates/ListPage';
 import { MissingData } from '../../templates/ReadStates';
 import { space } from '../../theme';
 import type { Account } from '../../types/accounts';
@@ -22,7 +21,6 @@ type Props = { onPick(accountId: string): void; onClose(): void };
 type Choice = Account | 'recent' | 'all';
 
 const idOf = (choice: Choice) => (typeof choice === 'string' ? choice : `account/${choice.id}`);
-const shapeOf = (choice: Choice) => typeof choice;
 
 export function AccountModal(props: Props) {
   const { t } = useTranslation();
@@ -88,13 +86,11 @@ function AccountChoices({ onPick, onClose }: Props) {
         onChange={setTyped}
         autoFocus
       />
-      <FlashList
+      <FlatList
+        {...LONG_LIST}
         data={choices}
         keyExtractor={idOf}
-        getItemType={shapeOf}
         renderItem={renderItem}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_OFFSET}
         ListEmptyComponent={chart.data ? noMatch : <MissingData read={chart} />}
       />
     </>

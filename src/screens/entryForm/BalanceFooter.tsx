@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Amount } from '../../components/Amount';
@@ -8,7 +7,7 @@ import { Text } from '../../components/Text';
 import type { Ink } from '../../context/LookContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { absMinor, type Minor } from '../../domain/money';
-import { useIsOnline } from '../../hooks/app';
+import { useIsOnline, useWording } from '../../hooks/app';
 import type { Action } from '../../hooks/useAction';
 import { NO_FIGURE } from '../../i18n/format';
 import type { UploadOptions } from '../../stores/entryUpload';
@@ -19,7 +18,7 @@ import { describeObstacle } from './problems';
 type Props = { sending: Action<UploadOptions> };
 
 export function BalanceFooter({ sending }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { company } = useWorkspace();
   const isOnline = useIsOnline();
   const { debitMinor, creditMinor, isReadable, obstacle } = useFormCheck();
@@ -66,7 +65,7 @@ const Buttons = memo(function Buttons({
   sending: { run, isRunning, input },
   canSubmit,
 }: Props & { canSubmit: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ButtonRow>
       <ActionButton

@@ -50,6 +50,7 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
         heading={{ eyebrow: t('me.eyebrow'), title: t('leave.title') }}
         read={{ ...requests, data: latestFirst }}
         idOf={({ id }) => id}
+        firstRows={2}
         renderRow={(request) => (
           <RequestRow
             request={request}

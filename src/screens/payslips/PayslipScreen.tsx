@@ -8,6 +8,7 @@ import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Figure } from '../../components/Figure';
+import { Later } from '../../components/Later';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { payslipPage } from '../../documents/payslipPage';
 import { disagreeingNet, PAY_SIDES, payTotals } from '../../domain/payslips';
@@ -64,7 +65,9 @@ function PayslipCards({ payslip }: Props) {
           </Fact>
         </Card>
       ))}
-      <PayChanges payslip={payslip} />
+      <Later>
+        <PayChanges payslip={payslip} />
+      </Later>
     </>
   );
 }

@@ -53,6 +53,7 @@ export function PayslipsScreen({ navigation }: ScreenProps<'Payslips'>) {
       read={{ ...read, data: years }}
       idOf={({ year }) => year}
       renderRow={renderYear}
+      firstRows={1}
       rowsAreCards
       empty={{ icon: Banknote, title: t('payslips.empty'), hint: t('payslips.emptyHint') }}
     />

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { ChangeLine } from '../../components/ChangeLine';
@@ -79,7 +78,7 @@ const SIDES = ['debit', 'credit'] as const;
 
 /** A trial balance names each side beside its amount, since two columns of long amounts do not fit a phone. */
 function FigureText({ figure, bold = false, isEarlier = false }: FigureProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const look = { bold, beside: TREE_INDENT_WIDTH, ...(isEarlier && ({ size: 'caption', color: 'muted' } as const)) };
 
   if ('debitMinor' in figure && (figure.debitMinor !== 0 || figure.creditMinor !== 0)) {

@@ -25,7 +25,6 @@ import { ExportButton } from './ExportButton';
 import { ReportRow } from './ReportRow';
 
 const idOf = ({ item }: TreeNode<ReportLine>) => item.id;
-const shapeOf = (node: TreeNode<ReportLine>) => (hasChildren(node) ? 'group' : node.item.kind);
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const wording = useWording();
@@ -81,7 +80,6 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
       }}
       read={{ ...current, data: rows }}
       idOf={idOf}
-      shapeOf={shapeOf}
       renderRow={renderRow}
       above={
         <>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Later } from '../../components/Later';
 import { useStatistics } from '../../hooks/reports';
 import { DetailPage } from '../../templates/DetailPage';
 import { Loaded } from '../../templates/ReadStates';
@@ -17,8 +18,10 @@ export function StatisticsScreen() {
           <>
             <ScoreCard ratios={ratios} asOf={asOf} />
             <RatioCards ratios={ratios} />
-            <TrendCard revenue={revenue} asOf={asOf} />
-            <InsightCards insights={insights} />
+            <Later>
+              <TrendCard revenue={revenue} asOf={asOf} />
+              <InsightCards insights={insights} />
+            </Later>
           </>
         )}
       </Loaded>

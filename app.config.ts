@@ -30,6 +30,8 @@ export const APP_CONFIG: ExpoConfig = {
   slug: 'safi',
   version,
   platforms: ['ios', 'android'],
+  // On its side, a phone's keyboard leaves no room for a form. Tablets still turn.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   primaryColor: palettes.light.primary,
   userInterfaceStyle: 'automatic',

@@ -5,25 +5,24 @@ import { Directed } from '../components/Directed';
 import { Text } from '../components/Text';
 import { useLook } from '../context/LookContext';
 import type { TrendPoint } from '../domain/forecast';
-import { useWording } from '../hooks/app';
 import { space } from '../theme';
-import { roundTicks, shortFigure } from './axis';
+import { roundTicks, unitOfTicks } from './axis';
 
 type Props = { points: TrendPoint[]; decimals: number; summary: string; chosen: number; onChoose(index: number): void };
 
-const AXIS_WIDTH = 60;
-const PLOT = { top: 12, height: 160, inset: 8, end: 20 };
+const AXIS_WIDTH = 36;
+const PLOT = { top: 34, height: 160, inset: 8, end: 20 };
 const LABEL = { width: 56, height: 19 };
 export const FORECAST_DASHES = '5 5';
 
 // Time runs to the right in both languages. Labels are not SVG text, which phones draw without joining Arabic letters.
 export function TrendChart({ points, decimals, summary, chosen, onChoose }: Props) {
-  const wording = useWording();
-  const { colors, format } = useLook();
+  const { t, colors, format } = useLook();
   const [width, setWidth] = useState(0);
 
   const values = points.map(({ amountMinor }) => Number(amountMinor) / 10 ** decimals);
   const ticks = roundTicks(values);
+  const unit = unitOfTicks(ticks);
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
   const first = AXIS_WIDTH + PLOT.inset;
   const stride = Math.max(1, width - first - PLOT.end) / Math.max(1, points.length - 1);
@@ -93,10 +92,17 @@ export function TrendChart({ points, decimals, summary, chosen, onChoose }: Prop
               />
             ))}
           </Svg>
+          {unit.name && (
+            <View style={styles.unit}>
+              <Text size="caption" color="muted" allowFontScaling={false}>
+                {t(`statistics.units.${unit.name}`)}
+              </Text>
+            </View>
+          )}
           {ticks.map((tick) => (
             <View key={tick} style={[styles.tick, { top: yOf(tick) - LABEL.height / 2 }]}>
               <Text size="caption" color="muted" allowFontScaling={false}>
-                {shortFigure(tick, wording)}
+                {format.number(tick / unit.size)}
               </Text>
             </View>
           ))}
@@ -109,7 +115,7 @@ export function TrendChart({ points, decimals, summary, chosen, onChoose }: Prop
                   color="muted"
                   align="center"
                   allowFontScaling={false}
-                >{`${format.monthName(month)}\n${format.digits(month.slice(0, 4))}`}</Text>
+                >{`${format.monthName(month)}\n${format.year(month)}`}</Text>
               </View>
             ))}
         </>
@@ -120,6 +126,7 @@ export function TrendChart({ points, decimals, summary, chosen, onChoose }: Prop
 
 const styles = StyleSheet.create({
   chart: { height: PLOT.top + PLOT.height + space.sm + 2 * LABEL.height, pointerEvents: 'box-only' },
+  unit: { position: 'absolute', top: 0, start: 0 },
   tick: { position: 'absolute', start: 0, width: AXIS_WIDTH - space.xs, alignItems: 'flex-end' },
   month: { position: 'absolute', bottom: 0, width: LABEL.width },
 });

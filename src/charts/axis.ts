@@ -1,5 +1,3 @@
-import type { Wording } from '../i18n/translator';
-
 /** Three to five round values that take in zero and every value. */
 export function roundTicks(values: readonly number[]): number[] {
   const low = Math.min(0, ...values);
@@ -17,8 +15,8 @@ const UNITS = [
   ['thousand', 1e3],
 ] as const;
 
-/** An axis is the one place where an amount is shortened. */
-export function shortFigure(value: number, { t, format }: Wording): string {
-  const unit = UNITS.find(([, size]) => Math.abs(value) >= size);
-  return unit ? t(`statistics.units.${unit[0]}`, { value: value / unit[1] }) : format.number(value);
+/** An axis is the one place where amounts are shortened. */
+export function unitOfTicks(ticks: readonly number[]) {
+  const [name, size = 1] = UNITS.find((unit) => ticks.some((tick) => Math.abs(tick) >= unit[1])) ?? [];
+  return { name, size };
 }

@@ -1,12 +1,13 @@
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { memo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { useLook } from '../context/LookContext';
 import { fontFamilies, radius, sizes, typeSizes } from '../theme';
 import { MAX_LABEL_SCALE } from './ActionButton';
 
-type Props = { label: string; onPress(): void; isSelected?: boolean; style?: ViewStyle };
+type Props = { label: string; onPress(): void; isSelected?: boolean; minWidth?: number };
 
-export function Chip({ label, onPress, isSelected = false, style }: Props) {
+export const Chip = memo(function Chip({ label, onPress, isSelected = false, minWidth = sizes.input }: Props) {
   const { t, paint, ink, direction } = useLook();
   return (
     <PaperChip
@@ -17,10 +18,10 @@ export function Chip({ label, onPress, isSelected = false, style }: Props) {
       // Paper tells only a phone's screen reader that a chip is selected.
       accessibilityLabel={isSelected && Platform.OS === 'web' ? t('common.selected', { label }) : label}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected ? paint.tint : paint.surface, style]}
+      style={[styles.chip, isSelected ? paint.tint : paint.surface]}
       textStyle={[
         styles.label,
-        { writingDirection: direction },
+        { writingDirection: direction, minWidth: minWidth - AROUND_LABEL },
         isSelected ? [styles.selected, ink.accent] : ink.secondary,
       ]}
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
@@ -28,9 +29,11 @@ export function Chip({ label, onPress, isSelected = false, style }: Props) {
       {label}
     </PaperChip>
   );
-}
+});
 
 const LINE = 22;
+/** Paper's margins and border. */
+const AROUND_LABEL = 18;
 
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.round, maxWidth: '100%' },
@@ -41,8 +44,6 @@ const styles = StyleSheet.create({
     lineHeight: LINE,
     letterSpacing: 0,
     marginVertical: (sizes.touch - LINE) / 2,
-    minWidth: 28,
-    flexGrow: 1,
     flexShrink: 1,
     textAlign: 'center',
   },

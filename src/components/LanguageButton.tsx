@@ -1,4 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -8,7 +9,7 @@ import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export function LanguageButton() {
+export const LanguageButton = memo(function LanguageButton() {
   const { t, language } = useLook();
   const { preferences } = useRuntime();
   return (
@@ -23,7 +24,7 @@ export function LanguageButton() {
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', gap: 2, paddingHorizontal: space.xs, borderRadius: radius.round },

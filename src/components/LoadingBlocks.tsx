@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { radius, space } from '../theme';
@@ -8,7 +9,7 @@ export function LoadingLine({ width }: { width: `${number}%` }) {
 }
 
 /** The outline of content that is on its way. */
-export function LoadingBlocks() {
+export const LoadingBlocks = memo(function LoadingBlocks() {
   const { t, paint } = useLook();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={flow.stack}>
@@ -20,7 +21,7 @@ export function LoadingBlocks() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   block: { padding: space.lg, gap: space.sm, borderRadius: radius.card, borderWidth: 1 },

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { flow } from './flow';
 import { Text } from './Text';
 
 export type Heading = { eyebrow: string; title: string; accessory?: ReactNode };
 
-export function PageHeading({ eyebrow, title, accessory }: Heading) {
+export const PageHeading = memo(function PageHeading({ eyebrow, title, accessory }: Heading) {
   return (
     <View style={flow.spread}>
       <View style={flow.shrink}>
@@ -19,4 +19,4 @@ export function PageHeading({ eyebrow, title, accessory }: Heading) {
       {accessory ? <View style={flow.trail}>{accessory}</View> : null}
     </View>
   );
-}
+});

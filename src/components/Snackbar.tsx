@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLook } from '../context/LookContext';
@@ -7,7 +7,7 @@ import { radius, sizes } from '../theme';
 import { Announced } from './Announced';
 import { flow } from './flow';
 
-export function Snackbar() {
+export const Snackbar = memo(function Snackbar() {
   const { t, colors } = useLook();
   const { notices } = useRuntime();
   const { notice } = useStore(notices);
@@ -26,7 +26,7 @@ export function Snackbar() {
       </Announced>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

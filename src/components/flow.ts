@@ -11,7 +11,8 @@ export const flow = StyleSheet.create({
   looseRow: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.ms },
-  gridCard: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  // On iOS, Paper's card passes a width to its outer layer, and not a flex basis.
+  gridCard: { flexGrow: 1, flexShrink: 1, width: 320 },
   /** A `lead` and a `trail` side by side. Where they do not fit, the trail takes its own line. */
   spread: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.ms },
   lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },

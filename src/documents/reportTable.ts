@@ -15,6 +15,7 @@ export type ReportView = {
   tree: TreeNode<ReportLine>[];
   marks: Uint8Array | undefined;
   typeOf: TypeOfAccount;
+  fetchedAt: number | null;
 };
 
 type TableRow = {
@@ -32,7 +33,11 @@ const amountsOf = (figure: Figure): Minor[] =>
   'amountMinor' in figure ? [figure.amountMinor] : [figure.debitMinor, figure.creditMinor];
 
 /** What paper and CSV share. Folded groups are written out in full, and hidden zero rows stay out. */
-export function reportTable({ report, earlier, tree, marks, typeOf }: ReportView, company: Company, wording: Wording) {
+export function reportTable(
+  { report, earlier, tree, marks, typeOf, fetchedAt }: ReportView,
+  company: Company,
+  wording: Wording,
+) {
   const { t, format } = wording;
   const isAsOf = isAsOfReport(report.kind);
   const periodOf = (shown: Report) => describeRange(rangeOfReport(shown), isAsOf, wording);
@@ -44,6 +49,8 @@ export function reportTable({ report, earlier, tree, marks, typeOf }: ReportView
     [t('documents.currency'), company.currencyCode],
   ];
   if (earlier) facts.push([t('documents.comparedWith'), periodOf(earlier)]);
+  // A saved copy may be older than the latest postings to its period.
+  if (fetchedAt) facts.push([t('documents.fetchedAt'), format.moment(new Date(fetchedAt))]);
 
   const rows = visibleNodes(tree, () => true, marks).map((node): TableRow => {
     const line = node.item;

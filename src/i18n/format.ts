@@ -1,6 +1,8 @@
-import { format as formatDate } from 'date-fns/format';
+import type { Day as Weekday, Month as MonthIndex } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { ar } from 'date-fns/locale/ar';
-import { dateOf, dayOf, firstDayOf, monthOf } from '../domain/days';
+import { enUS } from 'date-fns/locale/en-US';
+import { dayOf, monthOf, weekdayOf } from '../domain/days';
 import { isolateFigure, isolateText, localiseDecimal, localiseDigits } from '../domain/digits';
 import { formatAmount, type AmountStyle, type Minor } from '../domain/money';
 import type { Language, Locale } from '../types/locale';
@@ -18,15 +20,20 @@ export type Format = ReturnType<typeof createFormat>;
 /** Intl is left out: on phones it picks its own digits and calendar. */
 export function createFormat(locale: Locale) {
   const isArabic = locale !== 'en';
-  // Arabic month names are not abbreviated.
-  const shortMonth = isArabic ? 'MMMM' : 'MMM';
-  const dayPattern = `d ${shortMonth} yyyy`;
-
-  const date = (value: Date, pattern: string) =>
-    localiseDigits(formatDate(value, pattern, isArabic ? { locale: ar } : {}), locale);
+  const { localize } = isArabic ? ar : enUS;
+  const digits = (text: string) => localiseDigits(text, locale);
   const inLanguage = (name: string, nameAr?: string | null) => (isArabic && nameAr?.trim() ? nameAr : name);
-  const day = (value: Day) => date(dateOf(value), dayPattern);
-  const moment = (value: Date) => date(value, `${dayPattern}${isArabic ? '،' : ','} h:mm a`);
+
+  const year = (value: Day | Month) => digits(value.slice(0, 4));
+  // Arabic month names are not abbreviated.
+  const monthName = (value: Day | Month, isWide = isArabic) =>
+    localize.month((Number(value.slice(5, 7)) - 1) as MonthIndex, { width: isWide ? 'wide' : 'abbreviated' });
+  const dayNumber = (value: Day) => digits(String(Number(value.slice(8))));
+  const dayAndMonth = (value: Day) => `${dayNumber(value)} ${monthName(value)}`;
+  const day = (value: Day) => `${dayAndMonth(value)} ${year(value)}`;
+  const time = (value: Date) =>
+    `${digits(lightFormat(value, 'h:mm'))} ${localize.dayPeriod(value.getHours() < 12 ? 'am' : 'pm', { width: 'abbreviated' })}`;
+  const moment = (value: Date) => `${day(dayOf(value))}${isArabic ? '،' : ','} ${time(value)}`;
   const number = (value: number, maxDecimals = 3) =>
     localiseDecimal(String(Number(value.toFixed(maxDecimals))), locale);
 
@@ -35,19 +42,20 @@ export function createFormat(locale: Locale) {
     day,
     moment,
     number,
-    digits: (text: string) => localiseDigits(text, locale),
+    digits,
+    year,
+    monthName,
     amount: (minor: Minor, currency: Currency, style?: AmountStyle) => formatAmount(minor, currency, locale, style),
-    weekday: (value: Day) => date(dateOf(value), 'EEEE'),
-    month: (value: Month) => date(dateOf(firstDayOf(value)), 'MMMM yyyy'),
-    monthName: (value: Month) => date(dateOf(firstDayOf(value)), shortMonth),
+    weekday: (value: Day) => localize.day(weekdayOf(value) as Weekday, { width: 'wide' }),
+    month: (value: Month) => `${monthName(value, true)} ${year(value)}`,
 
     /** The time alone for today, and with its day otherwise. */
-    recentMoment: (value: Date) => (dayOf(value) === dayOf(new Date()) ? date(value, 'h:mm a') : moment(value)),
+    recentMoment: (value: Date) => (dayOf(value) === dayOf(new Date()) ? time(value) : moment(value)),
 
     range({ from, to }: DayRange): string {
       if (from === to) return day(to);
       if (from.slice(0, 4) !== to.slice(0, 4)) return `${day(from)} – ${day(to)}`;
-      return `${date(dateOf(from), monthOf(from) === monthOf(to) ? 'd' : `d ${shortMonth}`)} – ${day(to)}`;
+      return `${monthOf(from) === monthOf(to) ? dayNumber(from) : dayAndMonth(from)} – ${day(to)}`;
     },
 
     percent(fraction: number | null, { withPlus = false, maxDecimals = 1 } = {}): string {

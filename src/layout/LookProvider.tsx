@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { I18nManager, useColorScheme, useWindowDimensions } from 'react-native';
+import { I18nManager, Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Directed } from '../components/Directed';
 import { flow } from '../components/flow';
@@ -60,6 +60,8 @@ export function LookProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     I18nManager.allowRTL(direction === 'rtl');
     I18nManager.forceRTL(direction === 'rtl');
+    // Paper's physical margins must not change sides with it.
+    if (Platform.OS !== 'web') I18nManager.swapLeftAndRightInRTL(false);
   }, [direction]);
 
   return (

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { PickerField } from '../components/PickerField';
 import { useWording } from '../hooks/app';
 import { describeRange, nameOfPeriod } from '../i18n/reportWords';
@@ -7,7 +7,12 @@ import type { OpenRange } from '../types/wire';
 import { PeriodModal, type PeriodProps } from './PeriodModal';
 
 /** `range` is the days that the figures on show really cover. */
-export function PeriodField({ range, value, isAsOf = false, onChange }: PeriodProps & { range: OpenRange }) {
+export const PeriodField = memo(function PeriodField({
+  range,
+  value,
+  isAsOf = false,
+  onChange,
+}: PeriodProps & { range: OpenRange }) {
   const wording = useWording();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -22,4 +27,4 @@ export function PeriodField({ range, value, isAsOf = false, onChange }: PeriodPr
       {isOpen && <PeriodModal value={value} isAsOf={isAsOf} onChange={onChange} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveHomeBar } from '../components/AboveHomeBar';
 import { flow } from '../components/flow';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -28,7 +28,7 @@ const CLOSING_SWIPE = { distance: 80, speed: 800 };
 /** Open for as long as it is mounted. A swipe down, a tap outside and Android's back button all close it. */
 export function Sheet({ title, onClose, actions, fillsScreen = false, children }: Props) {
   const { t } = useTranslation();
-  const { colors, paint } = useLook();
+  const { colors, paint, windowWidth } = useLook();
   const [offset] = useState(() => new Animated.Value(RISE));
   const [settle] = useState(
     () => () => Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start(),
@@ -57,7 +57,11 @@ export function Sheet({ title, onClose, actions, fillsScreen = false, children }
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.dismissSheet')}
         style={styles.anchor}
-        contentContainerStyle={[styles.holder, fillsScreen && styles.tall]}
+        contentContainerStyle={[
+          styles.holder,
+          { width: Math.min(windowWidth, sizes.sheet) },
+          fillsScreen && styles.tall,
+        ]}
       >
         <Animated.View
           role="dialog"
@@ -79,13 +83,16 @@ export function Sheet({ title, onClose, actions, fillsScreen = false, children }
           {fillsScreen ? (
             <View style={[flow.fill, styles.body]}>{children}</View>
           ) : (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroller}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
           )}
-          <SafeAreaView edges={['bottom']} style={actions ? styles.actions : styles.foot}>
-            {actions}
-          </SafeAreaView>
+          <AboveHomeBar style={actions ? styles.actions : styles.foot}>{actions}</AboveHomeBar>
         </Animated.View>
       </Modal>
     </Portal>
@@ -96,12 +103,12 @@ const styles = StyleSheet.create({
   anchor: { justifyContent: 'flex-end', marginBottom: 0 },
   holder: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.sheet,
     flexShrink: 1,
     marginTop: space.xxl,
     borderRadius: radius.card,
   },
+  // On a phone, a child that may grow stretches the whole sheet.
+  scroller: { flexGrow: 0 },
   tall: { flex: 1 },
   sheet: { flexShrink: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
   grip: { alignSelf: 'center', width: 36, height: 4, marginTop: space.sm, borderRadius: radius.round },

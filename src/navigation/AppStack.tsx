@@ -6,6 +6,7 @@ import { flow } from '../components/flow';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useCan } from '../hooks/app';
 import { AppBar } from '../layout/AppBar';
+import { ScreenFrame } from '../layout/ScreenFrame';
 import { AccountScreen } from '../screens/accounts/AccountScreen';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { LedgerScreen } from '../screens/accounts/LedgerScreen';
@@ -21,7 +22,7 @@ import { PayslipsScreen } from '../screens/payslips/PayslipsScreen';
 import { ReportScreen } from '../screens/reports/ReportScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackRoutes } from './routes';
-import { inFrame, Tabs } from './Tabs';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -39,6 +40,7 @@ const underAppBar = ({ state, navigation, children }: LayoutProps) => (
   </>
 );
 
+const inFrame = ({ children }: { children: ReactNode }) => <ScreenFrame>{children}</ScreenFrame>;
 const unframed = ({ children }: { children: ReactNode }) => <>{children}</>;
 
 export function AppStack() {

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveHomeBar } from '../components/AboveHomeBar';
 import { flow } from '../components/flow';
 import { useLook } from '../context/LookContext';
 import { WorkspaceContext, type Workspace } from '../context/WorkspaceContext';
@@ -22,11 +22,11 @@ export function CompanyShell({ desk, profile, member }: Omit<Workspace, 'company
       <QueryClientProvider client={desk.figures.client}>
         <GestureHandlerRootView style={flow.fill}>
           <SheetHost>
-            <SafeAreaView edges={['bottom', 'left', 'right']} style={[flow.fill, paint.surface]}>
+            <AboveHomeBar style={[flow.fill, paint.surface]}>
               <NavigationContainer direction={direction} theme={theme} documentTitle={{ enabled: false }}>
                 <AppStack />
               </NavigationContainer>
-            </SafeAreaView>
+            </AboveHomeBar>
           </SheetHost>
         </GestureHandlerRootView>
       </QueryClientProvider>

@@ -5,14 +5,14 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useSyncExternalStore } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { flow } from '../components/flow';
 import { Glyph } from '../components/Glyph';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useLook } from '../context/LookContext';
 import { useWaitingEntries } from '../hooks/journal';
+import { useIsTyping } from '../hooks/useIsTyping';
 import { radius, sizes, space } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -24,18 +24,11 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Me: UserRound,
 };
 
-function watchKeyboard(listener: () => void): () => void {
-  const subscriptions = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
-    Keyboard.addListener(event, listener),
-  );
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 /** The stock bar clips Arabic labels. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t, paint, colors, format } = useLook();
   const waiting = useWaitingEntries().data?.length ?? 0;
-  const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const isTyping = useIsTyping();
   if (state.routes.length < 2 || isTyping) return null;
 
   return (

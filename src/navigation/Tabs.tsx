@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { Activity, type ReactNode } from 'react';
 import { useCan } from '../hooks/app';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
@@ -13,13 +14,24 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
-export const inFrame = ({ children }: { children: ReactNode }) => <ScreenFrame>{children}</ScreenFrame>;
+const inTabFrame = ({ children }: { children: ReactNode }) => <TabFrame>{children}</TabFrame>;
+
+/** A tab that is not chosen keeps its state, and is brought up to date only when there is time to spare. */
+function TabFrame({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return (
+    <ScreenFrame>
+      <Activity mode={isChosen ? 'visible' : 'hidden'}>{children}</Activity>
+    </ScreenFrame>
+  );
+}
 
 // With inline requires, `getComponent` keeps a screen's code from running until it is opened.
 export function Tabs() {
   const readsBooks = useCan('readBooks');
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenLayout={inFrame} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={drawTabBar} screenLayout={inTabFrame} screenOptions={{ headerShown: false }}>
       {readsBooks && (
         <>
           <Tab.Screen name="Dashboard" getComponent={() => DashboardScreen} />

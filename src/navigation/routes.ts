@@ -9,7 +9,8 @@ import type { EntryDraft } from '../types/stored';
 
 export type TabRoutes = {
   Dashboard: undefined;
-  Journal: { status?: EntryStatus } | undefined;
+  /** `opened` is the entry beside the list, on a tablet. */
+  Journal: { status?: EntryStatus; opened?: Entry } | undefined;
   Reports: undefined;
   Statistics: undefined;
   Me: undefined;

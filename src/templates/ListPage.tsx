@@ -13,13 +13,15 @@ import type { Paging, Read } from '../types/read';
 import { Page, pageStyles, type PageProps } from './Page';
 import { DataAge, MissingData } from './ReadStates';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useVisibleFirst } from './useVisibleFirst';
 
 type Props<Item> = PageProps & {
   read: Read<readonly Item[]>;
   paging?: Paging;
   /** The next page waits for a press, where scrolling would fetch them all. */
   pagesOnRequest?: boolean;
-  idOf(item: Item): string;
+  /** Without it, rows are reused by position. */
+  idOf?(item: Item): string;
   renderRow(item: Item): ReactNode;
   /** How many rows show at first on a phone. The rest are drawn after them. */
   firstRows?: number;
@@ -56,6 +58,7 @@ export function ListPage<Item>({
 }: Props<Item>) {
   const { t, paint } = useLook();
   const refreshControl = usePullToRefresh();
+  const visibleFirst = useVisibleFirst(paging ? undefined : read.data, firstRows);
   const last = read.data?.at(-1);
   const isEmpty = read.data?.length === 0;
   // An error never looks like an empty list.
@@ -82,7 +85,7 @@ export function ListPage<Item>({
       <FlatList
         {...LONG_LIST}
         tabIndex={0}
-        data={read.data}
+        {...(paging ? { data: read.data } : visibleFirst)}
         keyExtractor={idOf}
         renderItem={renderItem}
         initialNumToRender={firstRows}

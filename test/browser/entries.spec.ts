@@ -178,6 +178,16 @@ test('the journal scrolls on past its first pages, and takes a date range', asyn
 test.describe('with required parts only', () => {
   test.use({ optionalParts: false });
 
+  test('on a tablet, a draft that is edited stays open under its new id', async ({ app, page }) => {
+    await page.setViewportSize({ width: 820, height: 1100 });
+    await app.signIn('accountant');
+    await app.openEntry('Staff training workshop');
+    await app.button('Edit').click();
+    await app.field('Line 1 description').fill('Two days');
+    await app.button('Save draft').click();
+    await expect(app.part('entry-line').first()).toContainText('Two days');
+  });
+
   test('search says that it covers what is loaded, and people are never raw ids', async ({ app, fake }) => {
     await app.signIn('approver');
     await app.openEntry('fibre LINE');

@@ -134,7 +134,7 @@ test('statistics explain each ratio, and the chart gives the month that is touch
   await expect(app.part('insight')).toHaveText(['Critical', 'Warning', 'Information']);
 
   await expect(app.part('trend-reading')).toContainText('January 2027, so far');
-  await page.getByRole('img', { name: 'Monthly revenue' }).click({ position: { x: 68, y: 80 } });
+  await page.getByRole('img', { name: 'Monthly revenue' }).click({ position: { x: 44, y: 80 } });
   await expect(app.part('trend-reading')).toHaveText(`February 2026${app.format.amount(revenue[0].amountMinor, SAR)}`);
 
   await app.row('Current ratio').click();

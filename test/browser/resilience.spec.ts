@@ -60,6 +60,25 @@ test('an entry whose reply was lost is found after a reload, and not made twice'
   await expect(app.part('local-draft')).toHaveCount(0);
 });
 
+test('Retry never submits what was only saved', async ({ app, fake }) => {
+  await app.signIn('accountant');
+  await app.writeEntry('Only saved');
+  fake.faults.dropRequest('createEntry');
+  fake.faults.fail('createEntry', { status: 422, message: 'Not today.' });
+  await app.button('Save draft').click();
+  await expect(app.text('We could not confirm')).toBeVisible();
+  await app.button('Retry').click();
+  await app.button('Send again').click();
+  await expect(app.text('Not today.')).toBeVisible();
+
+  await app.back();
+  await app.part('local-draft').click();
+  await app.button('Retry').click();
+  await app.button('Send again').click();
+  await expect(app.text('Draft saved')).toBeVisible();
+  expect(statusesOf(fake, 'Only saved')).toEqual(['draft']);
+});
+
 test('a leave request that never arrived is sent again only when the user says so', async ({ app, fake }) => {
   await app.signIn('accountant');
   await app.openMine('leave');

@@ -1,6 +1,7 @@
+import { describeDays } from '../../src/i18n/leaveWords';
 import { ar } from '../../src/locales/ar';
 import { en } from '../../src/locales/en';
-import { wordingIn } from '../support/samples';
+import { visible, wordingIn } from '../support/samples';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
@@ -32,6 +33,14 @@ test('every counted text has all six Arabic forms', () => {
 
 test('no Arabic text holds a digit, which would ignore the digit choice', () => {
   expect(flatten(ar).filter(([, text]) => /[\d٠-٩]/.test(text))).toEqual([]);
+});
+
+test('an overdrawn balance keeps its sign in Arabic', () => {
+  expect([-2, -1, 2].map((days) => visible(describeDays(days, wordingIn('ar'))))).toEqual([
+    '−٢ يوم',
+    '−١ يوم',
+    'يومان',
+  ]);
 });
 
 test.each([

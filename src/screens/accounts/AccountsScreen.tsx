@@ -15,8 +15,6 @@ import { ListPage } from '../../templates/ListPage';
 import type { Account } from '../../types/accounts';
 import { AccountRow } from './AccountRow';
 
-const idOf = ({ item }: TreeNode<Account>) => item.id;
-
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
   const { t } = useTranslation();
   const chart = useAccountBalances();
@@ -54,7 +52,6 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
     <ListPage
       heading={{ eyebrow: t('tabs.Reports'), title: t('accounts.title') }}
       read={{ ...chart, data: rows }}
-      idOf={idOf}
       firstRows={10}
       renderRow={renderRow}
       empty={

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Later } from '../../components/Later';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
-import { useWorkspace } from '../../context/WorkspaceContext';
+import { useWorkspace, type Workspace } from '../../context/WorkspaceContext';
 import { PRESET_OF_DASHBOARD } from '../../domain/periods';
 import { prefetchChart } from '../../hooks/accounts';
 import { useCan, useWording } from '../../hooks/app';
@@ -30,7 +30,12 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
   const [period, setPeriod] = useState<DashboardPeriod>('mtd');
   const { dashboard, range } = useDashboard(period);
   const { earlier, earlierRange } = useEarlierFigures(period, range);
-  useFetchAhead(dashboard.data !== undefined, prefetchJournal);
+  const prepareJournal = useCallback(
+    (workspace: Workspace) =>
+      prefetchJournal(workspace).then(() => navigation.isFocused() && navigation.preload('Journal')),
+    [navigation],
+  );
+  useFetchAhead(dashboard.data !== undefined, prepareJournal);
   useFetchAhead(dashboard.data !== undefined, prefetchChart);
 
   const openEntry = useCallback(

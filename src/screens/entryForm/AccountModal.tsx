@@ -14,13 +14,15 @@ import { useMemory } from '../../hooks/journal';
 import { Sheet } from '../../modals/Sheet';
 import { LONG_LIST } from '../../templates/ListPage';
 import { MissingData } from '../../templates/ReadStates';
+import { useVisibleFirst } from '../../templates/useVisibleFirst';
 import { space } from '../../theme';
 import type { Account } from '../../types/accounts';
 
 type Props = { onPick(accountId: string): void; onClose(): void };
 type Choice = Account | 'recent' | 'all';
 
-const idOf = (choice: Choice) => (typeof choice === 'string' ? choice : `account/${choice.id}`);
+const FIRST_ROWS = 10;
+const byPosition = (_: Choice, index: number) => String(index);
 
 export function AccountModal(props: Props) {
   const { t } = useTranslation();
@@ -44,6 +46,8 @@ function AccountChoices({ onPick, onClose }: Props) {
     if (recent.length === 0) return others;
     return others.length === 0 ? ['recent', ...recent] : ['recent', ...recent, 'all', ...others];
   }, [chart.data, typed, recentAccountIds]);
+
+  const visibleFirst = useVisibleFirst(choices, FIRST_ROWS);
 
   const renderItem = useCallback(
     ({ item }: { item: Choice }) => {
@@ -88,8 +92,8 @@ function AccountChoices({ onPick, onClose }: Props) {
       />
       <FlatList
         {...LONG_LIST}
-        data={choices}
-        keyExtractor={idOf}
+        {...visibleFirst}
+        keyExtractor={byPosition}
         renderItem={renderItem}
         ListEmptyComponent={chart.data ? noMatch : <MissingData read={chart} />}
       />

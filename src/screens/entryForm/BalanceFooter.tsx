@@ -26,18 +26,7 @@ export function BalanceFooter({ sending }: Props) {
 
   // A total that leaves out an amount that could not be read would be a wrong figure.
   const total = (id: string, label: string, minor: Minor, color?: Ink) => (
-    <View testID={id} accessible style={styles.total}>
-      <Text size="caption" color="muted">
-        {label}
-      </Text>
-      {isReadable ? (
-        <Amount minor={minor} size="caption" color={color} align="start" />
-      ) : (
-        <Text size="caption" bold>
-          {NO_FIGURE}
-        </Text>
-      )}
-    </View>
+    <Total id={id} label={label} minor={isReadable ? minor : null} color={color} />
   );
 
   function hint(): string {
@@ -60,6 +49,25 @@ export function BalanceFooter({ sending }: Props) {
     </>
   );
 }
+
+type TotalProps = { id: string; label: string; minor: Minor | null; color?: Ink };
+
+const Total = memo(function Total({ id, label, minor, color }: TotalProps) {
+  return (
+    <View testID={id} accessible style={styles.total}>
+      <Text size="caption" color="muted">
+        {label}
+      </Text>
+      {minor === null ? (
+        <Text size="caption" bold>
+          {NO_FIGURE}
+        </Text>
+      ) : (
+        <Amount minor={minor} size="caption" color={color} align="start" />
+      )}
+    </View>
+  );
+});
 
 const Buttons = memo(function Buttons({
   sending: { run, isRunning, input },

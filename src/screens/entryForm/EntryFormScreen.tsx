@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useCallback, useMemo, useState } from 'react';
@@ -39,8 +40,11 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
 
   function leave(entry?: Entry, mustShow = false): void {
     if (!navigation.isFocused()) return;
-    const cameFromEntry = navigation.getState().routes.at(-2)?.name === 'Entry';
-    if (entry && (mustShow || cameFromEntry)) navigation.popTo('Entry', { id: entry.id });
+    const previous = navigation.getState().routes.at(-2);
+    const cameFrom = previous && (getFocusedRouteNameFromRoute(previous) ?? previous.name);
+    if (entry && (mustShow || cameFrom === 'Entry')) navigation.popTo('Entry', { id: entry.id });
+    else if (entry && cameFrom === 'Journal')
+      navigation.popTo('Tabs', { screen: 'Journal', params: { opened: entry }, merge: true });
     else navigation.goBack();
   }
 

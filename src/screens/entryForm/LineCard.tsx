@@ -68,6 +68,7 @@ export const LineCard = memo(function LineCard({
         aria-label={t(`entryForm.fields.${side}`, { line })}
         error={problem ? describeAmountProblem(problem, rules.currency, wording) : onBothSides}
         inputMode="decimal"
+        inputAccessoryViewButtonLabel={t('common.next')}
         autoCorrect={false}
         {...movesOnTo(() => setFocus(`lines.${index}.${next}`))}
       />

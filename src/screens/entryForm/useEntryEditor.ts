@@ -107,9 +107,12 @@ export function useEntryEditor(
       Boolean(stored(items)?.attempt ?? stored(items)?.isSubmitUnconfirmed),
     ),
 
-    /** After a restart, the draft itself says which button was pressed. */
+    /** In a form that was opened again, it submits only where a submit is known to have been sent. */
     retry: (mayResend: boolean) =>
-      sending.run({ submit: sending.input?.submit ?? !entryDrafts.find(draft.id)?.isQueued, mayResend }),
+      sending.run({
+        submit: sending.input?.submit ?? entryDrafts.find(draft.id)?.isSubmitUnconfirmed ?? false,
+        mayResend,
+      }),
 
     discard(): void {
       entryDrafts.remove(draft.id).catch(ignore);

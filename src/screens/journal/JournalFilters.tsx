@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useFieldBox } from '../../components/FieldFrame';
 import { flow } from '../../components/flow';
@@ -10,10 +10,12 @@ import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { Tappable } from '../../components/Tappable';
 import { TwoLines } from '../../components/TwoLines';
+import { useLook } from '../../context/LookContext';
 import type { PeriodChoice } from '../../domain/periods';
 import { useRangeOf, useWording } from '../../hooks/app';
 import { describeRange, nameOfPeriod } from '../../i18n/reportWords';
 import { PeriodModal } from '../../modals/PeriodModal';
+import { sizes, space } from '../../theme';
 import { ENTRY_STATUSES, type EntryStatus } from '../../types/journal';
 
 type StatusProps = { status: EntryStatus | undefined; onStatus(status: EntryStatus | undefined): void };
@@ -66,7 +68,9 @@ export const JournalFilters = memo(function JournalFilters({
 });
 
 const StatusChips = memo(function StatusChips({ status, onStatus }: StatusProps) {
-  const { t } = useWording();
+  const { t, windowWidth } = useLook();
+  // Wide enough that three make a row, and the six fill two rows evenly.
+  const minWidth = (Math.min(windowWidth, sizes.pane) - 2 * space.md) / 4;
   return (
     <View style={flow.wrap}>
       {[undefined, ...ENTRY_STATUSES].map((option) => (
@@ -75,12 +79,9 @@ const StatusChips = memo(function StatusChips({ status, onStatus }: StatusProps)
           label={t(`journal.status.${option ?? 'all'}`)}
           isSelected={option === status}
           onPress={() => onStatus(option)}
-          style={styles.chip}
+          minWidth={minWidth}
         />
       ))}
     </View>
   );
 });
-
-// Three to a row, so that the six fill two rows evenly.
-const styles = StyleSheet.create({ chip: { flexGrow: 1, minWidth: '26%' } });

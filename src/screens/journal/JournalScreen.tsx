@@ -1,10 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { flow } from '../../components/flow';
 import { PageMessage } from '../../components/PageMessage';
 import { useLook } from '../../context/LookContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import type { TabProps } from '../../navigation/routes';
 import { SidePaneContext } from '../../templates/Page';
 import { sizes } from '../../theme';
@@ -17,10 +18,12 @@ export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
   const { t } = useTranslation();
   const { windowWidth, paint } = useLook();
   const isSplit = windowWidth >= sizes.tablet;
-  const [opened, setOpened] = useState<Entry>();
+  const { company } = useWorkspace();
+  const opened = route.params?.opened?.companyId === company.id ? route.params.opened : undefined;
 
   const open = useCallback(
-    (listed: Entry) => (isSplit ? setOpened(listed) : navigation.navigate('Entry', { id: listed.id, listed })),
+    (listed: Entry) =>
+      isSplit ? navigation.setParams({ opened: listed }) : navigation.navigate('Entry', { id: listed.id, listed }),
     [navigation, isSplit],
   );
   const setStatus = useCallback((status: EntryStatus | undefined) => navigation.setParams({ status }), [navigation]);
@@ -40,7 +43,12 @@ export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
       {isSplit && (
         <View style={[flow.fill, !opened && flow.centred]}>
           {opened ? (
-            <EntryPane key={opened.id} id={opened.id} listed={opened} onDeleted={() => setOpened(undefined)} />
+            <EntryPane
+              key={opened.id}
+              id={opened.id}
+              listed={opened}
+              onDeleted={() => navigation.setParams({ opened: undefined })}
+            />
           ) : (
             <PageMessage icon={BookOpen} title={t('journal.noneOpen')} hint={t('journal.noneOpenHint')} />
           )}

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Amount } from '../../components/Amount';
-import { Card } from '../../components/Card';
+import { Card, CardNote } from '../../components/Card';
 import { flow } from '../../components/flow';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -31,8 +31,8 @@ export const LocalDrafts = memo(function LocalDrafts() {
   const { company, desk } = useWorkspace();
   const navigation = useNavigation<Navigation>();
   const drafts = useLocalDrafts();
-  const { unsavedIds } = useStoreWhileShown(desk.entryDrafts);
-  if (drafts.length === 0) return null;
+  const { unsavedIds, unreadableCount } = useStoreWhileShown(desk.entryDrafts);
+  if (drafts.length + unreadableCount === 0) return null;
 
   return (
     <Card flush title={t('drafts.onThisPhone')}>
@@ -59,6 +59,7 @@ export const LocalDrafts = memo(function LocalDrafts() {
           </Tappable>
         );
       })}
+      {unreadableCount > 0 && <CardNote>{t('drafts.unreadable')}</CardNote>}
     </Card>
   );
 });

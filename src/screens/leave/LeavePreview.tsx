@@ -7,6 +7,7 @@ import { isolateFigure } from '../../domain/digits';
 import { availableDays, countLeaveDays, findOverlap, isCountEstimated, roundDays } from '../../domain/leave';
 import { useWording } from '../../hooks/app';
 import { useLeaveRequests } from '../../hooks/selfService';
+import { describeDays } from '../../i18n/leaveWords';
 import type { LeaveBalance, LeaveInput } from '../../types/selfService';
 
 type Props = { input: LeaveInput; balance: LeaveBalance };
@@ -43,7 +44,7 @@ export function LeaveWarnings({ input, balance }: Props) {
       {days > Math.max(0, available) && (
         <Callout
           tone="warning"
-          message={t('leave.warnings.overBalance', { available: t('leave.days', { count: available }) })}
+          message={t('leave.warnings.overBalance', { available: describeDays(available, { t, format }) })}
         />
       )}
       {overlap && (

@@ -12,6 +12,7 @@ import { availableDays } from '../../domain/leave';
 import { isOverdue, nextInstalment } from '../../domain/loans';
 import { useToday, useWording } from '../../hooks/app';
 import { useLeaveBalances, useLoans, usePayslips } from '../../hooks/selfService';
+import { describeDays } from '../../i18n/leaveWords';
 import { DataAge } from '../../templates/ReadStates';
 import type { Tone } from '../../theme';
 import { gotNoAnswer } from '../../types/errors';
@@ -39,7 +40,7 @@ export function LeaveAnswer({ onPress }: Props) {
       {([main]) =>
         main
           ? {
-              value: t('leave.days', { count: availableDays(main) }),
+              value: describeDays(availableDays(main), { t, format }),
               note: t('me.availableOf', { type: format.name(main.leaveType) }),
             }
           : { note: t('leave.noBalances') }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { COMPARISONS, type Comparison, type PeriodChoice } from '../../domain/periods';
@@ -17,7 +17,7 @@ type Props = {
   onChange(comparison: Comparison): void;
 };
 
-export function CompareChip({ kind, period, range, value, onChange }: Props) {
+export const CompareChip = memo(function CompareChip({ kind, period, range, value, onChange }: Props) {
   const wording = useWording();
   const { t } = wording;
   const [isOpen, setOpen] = useState(false);
@@ -49,4 +49,4 @@ export function CompareChip({ kind, period, range, value, onChange }: Props) {
       )}
     </>
   );
-}
+});

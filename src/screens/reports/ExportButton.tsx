@@ -2,7 +2,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -20,7 +20,7 @@ const JOBS = [
   ['csv', FileSpreadsheet],
 ] as const;
 
-export function ExportButton(view: ReportView) {
+export const ExportButton = memo(function ExportButton(view: ReportView) {
   const wording = useWording();
   const { t } = wording;
   const { company } = useWorkspace();
@@ -56,4 +56,4 @@ export function ExportButton(view: ReportView) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useReducer, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { FailureCallout } from '../../components/FailureCallout';
@@ -24,8 +24,6 @@ import { CompareChip } from './CompareChip';
 import { ExportButton } from './ExportButton';
 import { ReportRow } from './ReportRow';
 
-const idOf = ({ item }: TreeNode<ReportLine>) => item.id;
-
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const wording = useWording();
   const { t } = wording;
@@ -34,7 +32,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { company } = useWorkspace();
   const [period, setPeriod] = useState<PeriodChoice>(route.params.period ?? (isAsOf ? 'thisMonth' : 'thisYear'));
   const [comparison, setComparison] = useState<Comparison>('none');
-  const [hidesZeros, setHidesZeros] = useState(false);
+  const [hidesZeros, toggleZeros] = useReducer((hides: boolean) => !hides, false);
   const folding = useFolding();
   const { isOpen, toggle } = folding;
 
@@ -44,6 +42,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const accounts = useAccountLookup(kind === 'trial-balance' && earlierRange !== null).data;
   const typeOf = useCallback<TypeOfAccount>((id) => accounts?.get(id)?.type, [accounts]);
 
+  const covered = useMemo(() => report && rangeOfReport(report), [report]);
   const tree = useMemo(() => report && reportTree(report, earlier.data), [report, earlier.data]);
   const marks = useMemo(() => (tree && hidesZeros ? markNonZero(tree) : undefined), [tree, hidesZeros]);
   const rows = useMemo(() => tree && visibleNodes(tree, isOpen, marks), [tree, isOpen, marks]);
@@ -75,25 +74,26 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
         eyebrow: t('tabs.Reports'),
         title: t(`reports.names.${kind}`),
         accessory: report && tree && (
-          <ExportButton report={report} earlier={earlier.data} tree={tree} marks={marks} typeOf={typeOf} />
+          <ExportButton
+            report={report}
+            earlier={earlier.data}
+            tree={tree}
+            marks={marks}
+            typeOf={typeOf}
+            fetchedAt={current.fetchedAt}
+          />
         ),
       }}
       read={{ ...current, data: rows }}
-      idOf={idOf}
       renderRow={renderRow}
       above={
         <>
-          <PeriodField
-            value={period}
-            isAsOf={isAsOf}
-            range={report ? rangeOfReport(report) : range}
-            onChange={setPeriod}
-          />
+          <PeriodField value={period} isAsOf={isAsOf} range={covered ?? range} onChange={setPeriod} />
           <View style={flow.wrap}>
             {period !== 'allTime' && (
               <CompareChip kind={kind} period={period} range={range} value={comparison} onChange={setComparison} />
             )}
-            <Chip label={t('reports.hideZeros')} isSelected={hidesZeros} onPress={() => setHidesZeros(!hidesZeros)} />
+            <Chip label={t('reports.hideZeros')} isSelected={hidesZeros} onPress={toggleZeros} />
             <FoldAllChip folding={folding} />
           </View>
           {earlierRange && (

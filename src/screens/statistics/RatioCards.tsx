@@ -23,7 +23,11 @@ export const RatioCards = memo(function RatioCards({ ratios }: { ratios: Ratios 
         const points = pointsFor(name, ratios[name]);
         const share = (points ?? 0) / MAX_POINTS;
         return (
-          <Card key={name} onPress={() => setOpened(name)} style={[styles.card, { minWidth: 130 * fontScale }]}>
+          <Card
+            key={name}
+            onPress={() => setOpened(name)}
+            style={[flow.gridCard, fontScale < ONE_COLUMN_FROM && styles.half]}
+          >
             <TwoLines
               title={t(`statistics.aspects.${name}`)}
               detail={t(`statistics.ratios.${name}`)}
@@ -52,4 +56,6 @@ export const RatioCards = memo(function RatioCards({ ratios }: { ratios: Ratios 
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: '40%' }, name: { flexGrow: 1 } });
+const ONE_COLUMN_FROM = 1.3;
+
+const styles = StyleSheet.create({ half: { width: '40%' }, name: { flexGrow: 1 } });

@@ -66,7 +66,7 @@ export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, footnot
         <Glyph icon={isOpen ? ChevronDown : ChevronRight} size={sizes.smallIcon} mirrors />
         {label}
       </Tappable>
-      <Leading accessibilityHint={onFollow && t('accounts.open', { name })} onPress={onFollow} style={figures}>
+      <Leading accessibilityHint={onFollow && t('accounts.open')} onPress={onFollow} style={figures}>
         {children}
       </Leading>
       {footnote}

@@ -5,50 +5,62 @@ export type TreeNode<Item> = { item: Item; index: number; end: number; depth: nu
 
 export const hasChildren = (node: TreeNode<unknown>): boolean => node.end > node.index + 1;
 
+type Link<Item> = {
+  item: Item;
+  parent?: Link<Item>;
+  children?: Link<Item>[];
+  next: number;
+  isPassed: boolean;
+  isPlaced: boolean;
+};
+
 /** Keeps every item: one whose parent is missing, or that is its own ancestor, stands at the top. */
 export function buildTree<Item extends Linked>(items: readonly Item[]): TreeNode<Item>[] {
-  const byId = new Map<string | null, Item>();
-  for (const item of items) byId.set(item.id, item);
-
-  const childrenOf = new Map<Item | undefined, Item[]>();
-  for (const item of items) {
-    const parent = byId.get(item.parentId);
-    const siblings = childrenOf.get(parent);
-    if (siblings) siblings.push(item);
-    else childrenOf.set(parent, [item]);
+  const links = items.map((item): Link<Item> => ({
+    item,
+    parent: undefined,
+    children: undefined,
+    next: 0,
+    isPassed: false,
+    isPlaced: false,
+  }));
+  const byId = new Map<string | null, Link<Item>>();
+  for (const link of links) byId.set(link.item.id, link);
+  for (const link of links) {
+    link.parent = byId.get(link.item.parentId);
+    if (link.parent) (link.parent.children ??= []).push(link);
   }
 
   const nodes: TreeNode<Item>[] = [];
-  const placed = new Set<Item>();
+  // No recursion: a chart can be deeper than the call stack.
+  const path: { link: Link<Item>; node: TreeNode<Item> }[] = [];
 
-  function place(item: Item, parent: TreeNode<Item> | null) {
-    const node = { item, index: nodes.length, end: nodes.length + 1, depth: parent ? parent.depth + 1 : 0, parent };
+  function place(link: Link<Item>, parent: TreeNode<Item> | null): void {
+    const node = { item: link.item, index: nodes.length, end: 0, depth: path.length, parent };
+    link.isPlaced = true;
     nodes.push(node);
-    placed.add(item);
-    return { node, children: childrenOf.get(item), next: 0 };
+    path.push({ link, node });
   }
 
-  for (const item of items) {
-    if (placed.has(item)) continue;
-    // No recursion: a chart can be deeper than the call stack.
-    const path = [place(topAncestor(item, byId), null)];
+  for (const link of links) {
+    if (!link.isPlaced) place(topAncestor(link), null);
     for (let step = path.at(-1); step; step = path.at(-1)) {
-      const child = step.children?.[step.next++];
+      const child = step.link.children?.[step.link.next++];
       if (!child) {
         step.node.end = nodes.length;
         path.pop();
-      } else if (!placed.has(child)) path.push(place(child, step.node));
+      } else if (!child.isPlaced) place(child, step.node);
     }
   }
   return nodes;
 }
 
-function topAncestor<Item extends Linked>(item: Item, byId: Map<string | null, Item>): Item {
-  const passed = new Set<Item>();
-  let top = item;
-  while (!passed.has(top)) {
-    passed.add(top);
-    top = byId.get(top.parentId) ?? top;
+/** Stops where the way up comes round to itself. */
+function topAncestor<Item>(link: Link<Item>): Link<Item> {
+  let top = link;
+  while (top.parent && !top.isPassed) {
+    top.isPassed = true;
+    top = top.parent;
   }
   return top;
 }

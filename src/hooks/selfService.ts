@@ -1,9 +1,10 @@
-import { useWorkspace } from '../context/WorkspaceContext';
+import { useWorkspace, type Workspace } from '../context/WorkspaceContext';
 import { keyOf } from '../stores/figures';
 import { Failure } from '../types/errors';
 import type { Read } from '../types/read';
+import type { LeaveRequest } from '../types/selfService';
 import { useStoreWhileShown } from './app';
-import { useRead } from './reads';
+import { useRead, type Source } from './reads';
 
 export function usePayslips() {
   const { desk, member } = useWorkspace();
@@ -32,13 +33,15 @@ export function useLeaveBalances() {
   });
 }
 
-export function useLeaveRequests() {
-  const { desk, member } = useWorkspace();
-  return useRead({
-    queryKey: keyOf(member, 'leave', 'requests'),
-    queryFn: () => desk.system.listLeaveRequests(member.companyId),
-  });
-}
+const leaveRequestsSource = ({ desk, member }: Workspace): Source<LeaveRequest[]> => ({
+  queryKey: keyOf(member, 'leave', 'requests'),
+  queryFn: () => desk.system.listLeaveRequests(member.companyId),
+});
+
+export const useLeaveRequests = () => useRead(leaveRequestsSource(useWorkspace()));
+
+export const prefetchLeaveRequests = (workspace: Workspace) =>
+  workspace.desk.figures.client.prefetchQuery(leaveRequestsSource(workspace));
 
 export function useLeaveDraft() {
   const { desk, company } = useWorkspace();

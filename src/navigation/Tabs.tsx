@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
+import { useLook } from '../context/LookContext';
 import { useCan } from '../hooks/app';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
@@ -16,13 +17,16 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const inTabFrame = ({ children }: { children: ReactNode }) => <TabFrame>{children}</TabFrame>;
 
-/** A tab that is not chosen keeps its state, and is brought up to date only when there is time to spare. */
+/** A tab that is not chosen is first drawn, and drawn again in a new language or theme, only when there is time to spare. */
 function TabFrame({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const look = useLook();
+  const [shownLook, setShownLook] = useState(isChosen ? look : null);
+  if (isChosen && shownLook !== look) setShownLook(look);
   return (
     <ScreenFrame>
-      <Activity mode={isChosen ? 'visible' : 'hidden'}>{children}</Activity>
+      <Activity mode={shownLook === look ? 'visible' : 'hidden'}>{children}</Activity>
     </ScreenFrame>
   );
 }

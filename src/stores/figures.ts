@@ -23,8 +23,7 @@ export function keyOf({ userId, companyId }: Owner, topic: Topic, ...details: un
 
 /** How long an unused reply stays in memory. */
 const UNUSED_LIFE_MS = 30 * 60 * 1000;
-/** Long enough for the reply to be drawn before it is encrypted. */
-const SAVE_DELAY_MS = 100;
+const SAVE_DELAY_MS = 50;
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -105,8 +104,12 @@ export function createFigures(savedCopy: SavedCopy, isOnline: () => boolean) {
 
   const stopSaving = cache.subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.query.state.fetchMeta?.fetchMore && !event.action.manual && isLongList(event.query.state.data)) return;
     unsaved.add(event.query);
-    saveTimer ??= setTimeout(() => void saveNow(), SAVE_DELAY_MS);
+    // The first wait ends behind the render, however long that takes. The second leaves time to paint it.
+    saveTimer ??= setTimeout(() => {
+      saveTimer = setTimeout(() => void saveNow(), SAVE_DELAY_MS);
+    }, SAVE_DELAY_MS);
   });
 
   /** Fetches again what is on screen, and the rest when it next shows. A request under way is not repeated. */

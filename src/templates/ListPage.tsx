@@ -59,11 +59,13 @@ export function ListPage<Item>({
   const { t, paint } = useLook();
   const refreshControl = usePullToRefresh();
   const visibleFirst = useVisibleFirst(paging ? undefined : read.data, firstRows);
-  const last = read.data?.at(-1);
   const isEmpty = read.data?.length === 0;
   // An error never looks like an empty list.
   const isMissing = !read.data || (isEmpty && read.error !== null && !gotNoAnswer(read.error));
   const more = paging?.hasMore ? paging : undefined;
+  const goesOn = more !== undefined && !more.error && !pagesOnRequest;
+  // A list that goes on has no last row, so a new page leaves the rows above it alone.
+  const last = goesOn ? undefined : read.data?.at(-1);
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) => (
@@ -91,7 +93,7 @@ export function ListPage<Item>({
         initialNumToRender={firstRows}
         refreshControl={refreshControl}
         contentContainerStyle={pageStyles.column}
-        onEndReached={more && !more.error && !pagesOnRequest ? more.loadMore : undefined}
+        onEndReached={goesOn ? more.loadMore : undefined}
         ListHeaderComponent={
           <View style={pageStyles.top}>
             <PageHeading {...heading} />

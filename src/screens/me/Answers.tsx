@@ -11,7 +11,8 @@ import { Text } from '../../components/Text';
 import { availableDays } from '../../domain/leave';
 import { isOverdue, nextInstalment } from '../../domain/loans';
 import { useToday, useWording } from '../../hooks/app';
-import { useLeaveBalances, useLoans, usePayslips } from '../../hooks/selfService';
+import { prefetchLeaveRequests, useLeaveBalances, useLoans, usePayslips } from '../../hooks/selfService';
+import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { describeDays } from '../../i18n/leaveWords';
 import { DataAge } from '../../templates/ReadStates';
 import type { Tone } from '../../theme';
@@ -34,6 +35,7 @@ export function PayslipsAnswer({ onPress }: Props) {
 }
 
 export function LeaveAnswer({ onPress }: Props) {
+  useFetchAhead(true, prefetchLeaveRequests);
   const { t, format } = useWording();
   return (
     <AnswerCard icon={TreePalm} tone="info" label={t('leave.title')} read={useLeaveBalances()} onPress={onPress}>

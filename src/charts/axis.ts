@@ -17,6 +17,6 @@ const UNITS = [
 
 /** An axis is the one place where amounts are shortened. */
 export function unitOfTicks(ticks: readonly number[]) {
-  const [name, size = 1] = UNITS.find((unit) => ticks.some((tick) => Math.abs(tick) >= unit[1])) ?? [];
+  const [name, size = 1] = UNITS.find((unit) => ticks.some((tick) => Math.abs(tick) > unit[1])) ?? [];
   return { name, size };
 }

@@ -14,22 +14,43 @@ type Props = {
   withPlus?: boolean;
   /** Width inside the card that something else always takes on the amount's line. */
   beside?: number;
+  maxFontSizeMultiplier?: number;
 };
 
-/** The width of the font's widest digit, as a share of its size. */
+/** The average width of an amount's characters, as a share of the font's size. */
 const CHARACTER_WIDTH = 0.56;
 const PAGE_AND_CARD_PADDING = 4 * space.md + 2;
 
+/** The largest font size at which a text fits on one line of a card. */
+export function sizeThatFits(text: string, windowWidth: number, beside: number): number {
+  return (Math.min(windowWidth, sizes.pane) - PAGE_AND_CARD_PADDING - beside) / (text.length * CHARACTER_WIDTH);
+}
+
 /** Never cut or wrapped: an amount that even its own line cannot hold is drawn smaller. */
-export function Amount({ minor, size = 'small', bold = true, color, align = 'end', withPlus, beside = 0 }: Props) {
+export function Amount({
+  minor,
+  size = 'small',
+  bold = true,
+  color,
+  align = 'end',
+  withPlus,
+  beside = 0,
+  ...rest
+}: Props) {
   const { format, windowWidth, fontScale } = useLook();
   const text = format.amount(minor, useWorkspace().company, { withPlus });
-  const room = Math.min(windowWidth, sizes.pane) - PAGE_AND_CARD_PADDING - beside;
-  const fontSize = Math.min(typeSizes[size], room / (text.length * CHARACTER_WIDTH * fontScale));
+  const fontSize = Math.min(typeSizes[size], sizeThatFits(text, windowWidth, beside) / fontScale);
   const [whole, decimals] = splitAtArabicDecimals(text);
 
   return (
-    <Text size={size} bold={bold} color={color} align={align} style={fontSize < typeSizes[size] && { fontSize }}>
+    <Text
+      {...rest}
+      size={size}
+      bold={bold}
+      color={color}
+      align={align}
+      style={fontSize < typeSizes[size] && { fontSize }}
+    >
       {whole}
       {decimals ? <Span style={{ fontSize: fontSize * ARABIC_DECIMALS_SCALE }}>{decimals}</Span> : null}
     </Text>

@@ -5,8 +5,9 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
-import { radius, space, type Tone } from '../theme';
+import { radius, sizes, space, typeSizes, type Tone } from '../theme';
 import { ActionButton } from './ActionButton';
+import { sizeThatFits } from './Amount';
 import { Announced } from './Announced';
 import { flow } from './flow';
 import { Glyph } from './Glyph';
@@ -25,7 +26,10 @@ export const TONE_ICONS: Record<Tone, LucideIcon> = {
 };
 
 export function Callout({ tone, title, message, offer }: Props) {
-  const { paint } = useLook();
+  const { paint, windowWidth } = useLook();
+  // Large text stops growing before an amount in the sentence would break.
+  const [amount] = /\u2066.*?\u2069/.exec(message) ?? [];
+  const maxScale = amount ? Math.max(1, sizeThatFits(amount, windowWidth, sizes.touch) / typeSizes.small) : undefined;
   const Message = tone === 'danger' || tone === 'warning' ? Announced : Text;
   return (
     <View style={[styles.box, paint[tone]]}>
@@ -36,7 +40,9 @@ export function Callout({ tone, title, message, offer }: Props) {
             {title}
           </Text>
         ) : null}
-        <Message color={tone}>{message}</Message>
+        <Message color={tone} maxFontSizeMultiplier={maxScale}>
+          {message}
+        </Message>
         {offer && <ActionButton kind="secondary" {...offer} style={[flow.start, styles.offer]} />}
       </View>
     </View>

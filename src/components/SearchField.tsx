@@ -15,6 +15,7 @@ export function SearchField({ label, onChange, ...rest }: Props) {
       aria-label={label}
       onChangeText={onChange}
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={1.3}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

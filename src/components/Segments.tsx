@@ -8,20 +8,20 @@ import { Text } from './Text';
 type Props<Value> = {
   label: string;
   options: readonly Value[];
-  value: Value;
+  value: Value | undefined;
   nameOf(option: Value): string;
   onChange(value: NoInfer<Value>): void;
 };
 
-export function Segments<Value extends string>({ label, options, value, nameOf, onChange }: Props<Value>) {
+export function Segments<const Value>({ label, options, value, nameOf, onChange }: Props<Value>) {
   const { paint } = useLook();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, paint.surface]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option === value;
         return (
           <Tappable
-            key={option}
+            key={index}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option)}

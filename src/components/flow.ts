@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { space } from '../theme';
 
 /** The few arrangements that every screen is made of. */
@@ -15,7 +15,7 @@ export const flow = StyleSheet.create({
   gridCard: { flexGrow: 1, flexShrink: 1, width: 320 },
   /** A `lead` and a `trail` side by side. Where they do not fit, the trail takes its own line. */
   spread: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.ms },
-  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * PixelRatio.getFontScale() },
   trail: { marginStart: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
   start: { alignSelf: 'flex-start' },
   centred: { alignItems: 'center', justifyContent: 'center' },

@@ -26,7 +26,7 @@ export function Page({ actions, floating, children }: Omit<PageProps, 'heading'>
     <View style={flow.fill}>
       <View style={flow.fill}>
         {children}
-        <View style={styles.overlay}>
+        <View style={[pageStyles.column, styles.overlay]}>
           {floating}
           {showsSnackbar && <Snackbar />}
         </View>
@@ -52,8 +52,6 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     bottom: space.md,
-    start: space.md,
-    end: space.md,
     alignItems: 'flex-end',
     gap: space.sm,
     pointerEvents: 'box-none',

@@ -57,7 +57,12 @@ function RejectedEntry({ entry }: { entry: Entry }) {
       <EntryRow entry={entry} onPress={open} ruled />
       <View style={styles.body}>
         {entry.rejectReason ? (
-          <Text color="danger">{t('entry.reasonGiven', { reason: entry.rejectReason })}</Text>
+          <View>
+            <Text size="caption" color="muted">
+              {t('entry.rejectReason')}
+            </Text>
+            <Text color="danger">{entry.rejectReason}</Text>
+          </View>
         ) : null}
         {correct.error ? <FailureCallout error={correct.error} onRetry={correct.run} /> : null}
         <ButtonRow>

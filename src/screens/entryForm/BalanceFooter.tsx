@@ -17,6 +17,9 @@ import { describeObstacle } from './problems';
 
 type Props = { sending: Action<UploadOptions> };
 
+/** The footer is pinned, so large text must leave room for the form. */
+const SMALL = { size: 'caption', maxFontSizeMultiplier: 1.2 } as const;
+
 export function BalanceFooter({ sending }: Props) {
   const { t } = useWording();
   const { company } = useWorkspace();
@@ -42,7 +45,7 @@ export function BalanceFooter({ sending }: Props) {
         {total('total-credit', t('entry.totalCredit'), creditMinor)}
         {total('difference', t('entry.difference'), difference, difference > 0 ? 'danger' : undefined)}
       </View>
-      <Text size="caption" color={isOnline && !obstacle ? 'success' : 'secondary'}>
+      <Text {...SMALL} color={isOnline && !obstacle ? 'success' : 'secondary'}>
         {hint()}
       </Text>
       <Buttons sending={sending} canSubmit={isOnline && !obstacle} />
@@ -55,15 +58,15 @@ type TotalProps = { id: string; label: string; minor: Minor | null; color?: Ink 
 const Total = memo(function Total({ id, label, minor, color }: TotalProps) {
   return (
     <View testID={id} accessible style={styles.total}>
-      <Text size="caption" color="muted">
+      <Text {...SMALL} color="muted">
         {label}
       </Text>
       {minor === null ? (
-        <Text size="caption" bold>
+        <Text {...SMALL} bold>
           {NO_FIGURE}
         </Text>
       ) : (
-        <Amount minor={minor} size="caption" color={color} align="start" />
+        <Amount minor={minor} {...SMALL} color={color} align="start" />
       )}
     </View>
   );

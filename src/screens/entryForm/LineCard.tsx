@@ -30,6 +30,9 @@ type Props = Pick<UseFormReturn<EntryForm>, 'control' | 'setFocus' | 'setValue'>
   onRemove?(index: number): void;
 };
 
+/** A longer amount gets the whole width, so that all of it shows. */
+const HALF_FIELD_CHARACTERS = 10;
+
 export const LineCard = memo(function LineCard({
   control,
   setFocus,
@@ -43,7 +46,7 @@ export const LineCard = memo(function LineCard({
   const { t } = wording;
   const line = index + 1;
   // Only what is wrong with the line is watched, so a keystroke draws its own field and not the card.
-  const { accountId, problems, amounts } = useWatch({
+  const { accountId, problems, amounts, isLong } = useWatch({
     control,
     name: `lines.${index}`,
     compute(typed = emptyLine()) {
@@ -51,6 +54,7 @@ export const LineCard = memo(function LineCard({
       return {
         accountId: typed.accountId,
         problems: check.problems,
+        isLong: Math.max(typed.debit.length, typed.credit.length) > HALF_FIELD_CHARACTERS,
         amounts: { debit: check.debit.problem, credit: check.credit.problem },
       };
     },
@@ -61,7 +65,7 @@ export const LineCard = memo(function LineCard({
     const onBothSides = side === 'credit' && problems.includes('bothSides') ? t('entryForm.oneSideOnly') : undefined;
     return (
       <FormTextField
-        half
+        half={!isLong}
         control={control}
         name={`lines.${index}.${side}`}
         label={t(`entry.${side}`)}

@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
-import { Chip } from '../../components/Chip';
 import { DayField } from '../../components/DayField';
 import { FieldFrame } from '../../components/FieldFrame';
-import { flow } from '../../components/flow';
 import { FormTextField } from '../../components/FormTextField';
 import { OfflineHint } from '../../components/OfflineHint';
+import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { isTooLong } from '../../domain/text';
@@ -108,16 +106,13 @@ export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>) {
       <Loaded read={balances}>
         {(types) => (
           <FieldFrame label={t('leave.type')}>
-            <View style={flow.wrap}>
-              {types.map(({ leaveTypeId, leaveType }) => (
-                <Chip
-                  key={leaveTypeId}
-                  label={format.name(leaveType)}
-                  isSelected={leaveTypeId === input.leaveTypeId}
-                  onPress={() => setValue('leaveTypeId', leaveTypeId)}
-                />
-              ))}
-            </View>
+            <Segments
+              label={t('leave.type')}
+              options={types}
+              value={balance}
+              nameOf={({ leaveType }) => format.name(leaveType)}
+              onChange={({ leaveTypeId }) => setValue('leaveTypeId', leaveTypeId)}
+            />
           </FieldFrame>
         )}
       </Loaded>

@@ -6,6 +6,7 @@ import { flow } from './src/components/flow';
 import { RuntimeContext } from './src/context/RuntimeContext';
 import { LookProvider } from './src/layout/LookProvider';
 import { RecoveryBoundary } from './src/layout/RecoveryBoundary';
+import { TapShield } from './src/layout/TapShield';
 import { FONT_FILES } from './src/lib/fonts';
 import { SessionGate } from './src/navigation/SessionGate';
 import type { AppServices } from './src/services/appServices';
@@ -38,7 +39,9 @@ export function App({ services }: { services: AppServices }) {
       <LookProvider>
         <KeyboardAvoidingView behavior="padding" style={flow.fill}>
           <RecoveryBoundary>
-            <SessionGate />
+            <TapShield>
+              <SessionGate />
+            </TapShield>
           </RecoveryBoundary>
         </KeyboardAvoidingView>
       </LookProvider>

@@ -11,7 +11,7 @@ const NO_BACKGROUND_NETWORKING = [
   '--no-pings',
 ];
 
-export function findChromium(): string {
+function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH;
   if (chosen) {
     if (!existsSync(chosen)) throw new Error(`CHROMIUM_PATH is ${chosen}, but there is no such file.`);

@@ -53,7 +53,7 @@ const dark: Colors = {
 export const palettes = { light, dark };
 
 export const space = { xs: 4, sm: 8, ms: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
-export const radius = { xs: 4, sm: 6, control: 8, tile: 12, card: 16, round: 999 };
+export const radius = { sm: 6, control: 8, tile: 12, card: 16, round: 999 };
 
 export const typeSizes = { caption: 12, small: 14, body: 16, heading: 18, large: 20, title: 24, hero: 30 };
 export type TypeSize = keyof typeof typeSizes;

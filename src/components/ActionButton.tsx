@@ -5,6 +5,7 @@ import { useLook, type Ink } from '../context/LookContext';
 import { fontFamilies, LINE_HEIGHT, radius, sizes, space, typeSizes } from '../theme';
 import { Glyph } from './Glyph';
 import { Spinner } from './Spinner';
+import { useSingleTap } from './useSingleTap';
 
 export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'link';
 
@@ -31,6 +32,7 @@ const KINDS: Record<ButtonKind, { mode: 'contained' | 'outlined' | 'text'; color
 export function ActionButton({ label, spokenLabel, onPress, kind = 'primary', icon, disabled, isBusy, style }: Props) {
   const { colors, ink, direction } = useLook();
   const { mode, color } = KINDS[kind];
+  const singleTap = useSingleTap(onPress);
   const isOff = Boolean(disabled || isBusy);
   const fills = {
     contained: kind === 'danger' ? colors.tones.danger.solid : colors.primary,
@@ -48,7 +50,7 @@ export function ActionButton({ label, spokenLabel, onPress, kind = 'primary', ic
       mode={mode}
       compact
       accessibilityLabel={spokenLabel ?? label}
-      onPress={() => onPress()}
+      onPress={singleTap}
       disabled={isOff}
       buttonColor={fills[mode]}
       textColor={ink[color].color}

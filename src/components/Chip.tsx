@@ -4,11 +4,13 @@ import { Chip as PaperChip } from 'react-native-paper';
 import { useLook } from '../context/LookContext';
 import { fontFamilies, radius, sizes, typeSizes } from '../theme';
 import { MAX_LABEL_SCALE } from './ActionButton';
+import { useSingleTap } from './useSingleTap';
 
 type Props = { label: string; onPress(): void; isSelected?: boolean; minWidth?: number };
 
 export const Chip = memo(function Chip({ label, onPress, isSelected = false, minWidth = sizes.input }: Props) {
   const { t, paint, ink, direction } = useLook();
+  const singleTap = useSingleTap(onPress);
   return (
     <PaperChip
       mode="outlined"
@@ -17,7 +19,7 @@ export const Chip = memo(function Chip({ label, onPress, isSelected = false, min
       showSelectedCheck={false}
       // Paper tells only a phone's screen reader that a chip is selected.
       accessibilityLabel={isSelected && Platform.OS === 'web' ? t('common.selected', { label }) : label}
-      onPress={() => onPress()}
+      onPress={singleTap}
       style={[styles.chip, isSelected ? paint.tint : paint.surface]}
       textStyle={[
         styles.label,

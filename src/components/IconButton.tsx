@@ -5,11 +5,18 @@ import { flow } from './flow';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 
-type Props = { icon: LucideIcon; label: string; onPress(): void; disabled?: boolean; mirrors?: boolean };
+type Props = {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+  mirrors?: boolean;
+  repeats?: boolean;
+};
 
-export function IconButton({ icon, label, onPress, disabled, mirrors }: Props) {
+export function IconButton({ icon, label, mirrors, ...press }: Props) {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} disabled={disabled} style={[flow.centred, styles.round]}>
+    <Tappable aria-label={label} {...press} style={[flow.centred, styles.round]}>
       <Glyph icon={icon} mirrors={mirrors} />
     </Tappable>
   );

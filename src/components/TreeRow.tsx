@@ -62,7 +62,7 @@ export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, footnot
 
   return (
     <View testID="tree-row" style={row}>
-      <Tappable aria-expanded={isOpen} onPress={onToggle} style={[flow.lead, styles.toggle]}>
+      <Tappable repeats aria-expanded={isOpen} onPress={onToggle} style={[flow.lead, styles.toggle]}>
         <Glyph icon={isOpen ? ChevronDown : ChevronRight} size={sizes.smallIcon} mirrors />
         {label}
       </Tappable>

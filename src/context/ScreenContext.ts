@@ -1,4 +1,8 @@
 import { createContext } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+/** Covers the spot of a press for a moment. */
+export const TapShieldContext = createContext<((press: GestureResponderEvent) => void) | null>(null);
 
 /** Whether this is the screen that the user is looking at. A sheet always is. */
 export const ScreenFocusContext = createContext(true);

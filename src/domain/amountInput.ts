@@ -42,6 +42,8 @@ export function parseAmount(typed: string, currency: Currency): ParsedAmount {
   if (foreign) return { problem: { kind: 'otherCurrency', typed: (foreign[1] ?? foreign[2] ?? '').toUpperCase() } };
   if (/^[-−–]|[-−–]$|^\(.*\)$/.test(text)) return { problem: { kind: 'negative' } };
 
+  // Two cells of a spreadsheet are not one amount.
+  if (/[\t\n\r]/.test(text)) return { problem: { kind: 'separators' } };
   const marked = text.replace(/^\+\s*/, '').replaceAll('،', ',');
   if (!/^[\d.,٫٬'’\s]+$/.test(marked) || !/\d/.test(marked)) return { problem: { kind: 'notANumber' } };
   return readNumber(marked.replace(/[٬'’]|\s+/g, '_'), currency.currencyDecimals);

@@ -18,7 +18,7 @@ export const accountsById = oncePerChart((accounts) => new Map(accounts.map((acc
 export const accountTree = oncePerChart((accounts) => buildTree(accounts));
 
 /** What each account is found by, in the tree's order. */
-export const accountSearchTexts = oncePerChart((accounts) =>
+const accountSearchTexts = oncePerChart((accounts) =>
   foldAll(accountTree(accounts).map(({ item }) => `${item.code} ${item.name} ${item.nameAr ?? ''}`)),
 );
 

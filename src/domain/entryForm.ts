@@ -2,7 +2,7 @@ import { MAX_AMOUNT_DIGITS, MAX_ENTRY_LINES } from '../config/limits';
 import type { EntryInput, LineInput } from '../types/journal';
 import type { Locale } from '../types/locale';
 import type { Currency } from '../types/session';
-import type { EntryForm, LineForm } from '../types/stored';
+import type { EntryDraft, EntryForm, LineForm } from '../types/stored';
 import type { Day } from '../types/wire';
 import { parseAmount, type ParsedAmount } from './amountInput';
 import { localiseDecimal } from './digits';
@@ -32,10 +32,13 @@ export type FormCheck = Totals & {
 export const emptyLine = (): LineForm => ({ accountId: '', description: '', debit: '', credit: '' });
 export const emptyForm = (date: Day): EntryForm => ({ date, memo: '', lines: [emptyLine(), emptyLine()] });
 
-export const hasNoAmount = (line: LineForm): boolean => isBlank(line.debit + line.credit);
+const hasNoAmount = (line: LineForm): boolean => isBlank(line.debit + line.credit);
 export const isEmptyLine = (line: LineForm): boolean =>
   !line.accountId && isBlank(line.description) && hasNoAmount(line);
 export const isEmptyForm = (form: EntryForm): boolean => isBlank(form.memo) && form.lines.every(isEmptyLine);
+
+/** Something of this draft was sent, and may or may not have arrived. */
+export const isUnconfirmed = (draft: EntryDraft): boolean => draft.attempt !== null || draft.isSubmitUnconfirmed;
 
 export function amountAsTyped(minor: Minor, currency: Currency, locale: Locale): string {
   return Number(minor) === 0 ? '' : localiseDecimal(toPlainAmount(minor, currency.currencyDecimals), locale);

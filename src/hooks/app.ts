@@ -4,7 +4,7 @@ import { roleCan, type Ability } from '../config/roles';
 import { useLook } from '../context/LookContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { ScreenFocusContext } from '../context/ScreenContext';
-import { useWorkspace } from '../context/WorkspaceContext';
+import { useWorkspace, WorkspaceContext } from '../context/WorkspaceContext';
 import { dayOf } from '../domain/days';
 import { rangeOf, type PeriodChoice } from '../domain/periods';
 import type { Wording } from '../i18n/translator';
@@ -21,7 +21,15 @@ export const useCan = (ability: Ability): boolean => roleCan(useWorkspace().memb
 
 export const useIsOnline = (): boolean => useStore(useWorkspace().desk.connection).isOnline;
 
-export const useNotify = (): ((message: Phrase) => void) => useRuntime().notices.show;
+/** What a late reply has to say is never shown to the next user. */
+export function useNotify(): (message: Phrase) => void {
+  const { session, notices } = useRuntime();
+  const desk = use(WorkspaceContext)?.desk;
+  return (message) => {
+    const current = session.getState();
+    if (current.phase === 'signedIn' && current.desk === desk) notices.show(message);
+  };
+}
 
 export function usePreferences(): [Preferences, (change: Partial<Preferences>) => void] {
   const { preferences } = useRuntime();

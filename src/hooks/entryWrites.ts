@@ -34,11 +34,11 @@ export function useBeginDraft() {
 
 export type Verdict = { entry: Entry; decision: Decision };
 
-export function useDecide(onResult: (result: DecisionResult, verdict: Verdict) => void) {
+export function useDecide(onResult: (result: DecisionResult, verdict: Verdict, isOnShow: boolean) => void) {
   const { desk, member } = useWorkspace();
-  return useAction(async (verdict: Verdict) => {
+  return useAction(async (verdict: Verdict, isOnShow) => {
     const result = await desk.decide(member, verdict.entry, verdict.decision);
-    onResult(result, verdict);
+    onResult(result, verdict, isOnShow());
   });
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useWorkspace, type Workspace } from '../context/WorkspaceContext';
 import { actionsOn, awaitsDecisionBy } from '../domain/entryActions';
+import type { PeriodChoice } from '../domain/periods';
 import { idOfEntry, listAllEntries } from '../services/allEntries';
 import { keyOf } from '../stores/figures';
 import { memoryOf } from '../stores/memory';
@@ -8,8 +9,8 @@ import type { Entry, EntryDetail, EntryFilter, EntryPage } from '../types/journa
 import type { Read } from '../types/read';
 import type { Membership } from '../types/session';
 import type { EntryDraft } from '../types/stored';
-import type { Day } from '../types/wire';
-import { useCan, useStoreWhileShown } from './app';
+import type { Day, OpenRange } from '../types/wire';
+import { useCan, useRangeOf, useStoreWhileShown } from './app';
 import { pagedOptions, usePagedRead, useRead, type PagedSource, type Source } from './reads';
 
 const entrySource = ({ desk, member }: Workspace, id: string): Source<EntryDetail> => ({
@@ -25,16 +26,29 @@ const allEntriesSource = ({ desk, member }: Workspace, filter: EntryFilter): Sou
 const sameDaySource = (workspace: Workspace, day: Day | undefined) =>
   allEntriesSource(workspace, { from: day, to: day });
 
-const pagesSource = ({ desk, member }: Workspace, filter: EntryFilter): PagedSource<Entry, EntryPage> => ({
-  queryKey: keyOf(member, 'entries', 'pages', filter),
-  fetchPage: (cursor) => desk.system.listEntries(member.companyId, filter, cursor),
+type JournalChoice = Pick<EntryFilter, 'status' | 'q'> & { period: PeriodChoice };
+
+const pagesSource = (
+  { desk, member }: Workspace,
+  choice: JournalChoice,
+  range?: () => OpenRange,
+): PagedSource<Entry, EntryPage> => ({
+  queryKey: keyOf(member, 'entries', 'pages', choice),
+  fetchPage: (cursor) =>
+    desk.system.listEntries(member.companyId, { status: choice.status, q: choice.q, ...range?.() }, cursor),
   idOf: idOfEntry,
 });
 
-export const useEntries = (filter: EntryFilter) => usePagedRead(pagesSource(useWorkspace(), filter));
+export function useEntries(choice: JournalChoice) {
+  const rangeOf = useRangeOf();
+  // All time has no end either: an entry can be dated in the future.
+  return usePagedRead(
+    pagesSource(useWorkspace(), choice, choice.period === 'allTime' ? undefined : () => rangeOf(choice.period)),
+  );
+}
 
 export const prefetchJournal = (workspace: Workspace) =>
-  workspace.desk.figures.client.prefetchInfiniteQuery(pagedOptions(pagesSource(workspace, {})));
+  workspace.desk.figures.client.prefetchInfiniteQuery(pagedOptions(pagesSource(workspace, { period: 'allTime' })));
 
 export const useEntry = (id: string) => useRead(entrySource(useWorkspace(), id));
 

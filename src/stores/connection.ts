@@ -10,8 +10,6 @@ type Options = {
   onReturn(): void;
 };
 
-export type Connection = ReturnType<typeof createConnection>;
-
 /** Online means that the server answers, if only with an error. */
 export function createConnection({ watchNetwork, probe, onReturn }: Options) {
   const store = createStore(() => ({ isOnline: true }));

@@ -15,8 +15,6 @@ const DEFAULTS: Preferences = {
   serverAddress: null,
 };
 
-export type PreferencesStore = ReturnType<typeof createPreferences>;
-
 /** They belong to the phone, say nothing of any user, and are needed before the key is: so they are not encrypted. */
 export function createPreferences(storage: KeyValueStore, onSaveFailed: () => void) {
   const store = createStore<Preferences>(() => DEFAULTS);

@@ -18,8 +18,6 @@ export type SignedOutReason = 'expired' | 'noAccess' | null;
 export type SignedIn = { phase: 'signedIn'; profile: Profile; companyId: string | null; desk: Desk };
 export type SessionState = { phase: 'starting' } | { phase: 'signedOut'; reason: SignedOutReason } | SignedIn;
 
-export type SessionStore = ReturnType<typeof createSession>;
-
 function pickCompany({ memberships }: Profile, wanted: string | null): string | null {
   const member = memberships.length === 1 ? memberships[0] : memberships.find(({ companyId }) => companyId === wanted);
   return member?.companyId ?? null;

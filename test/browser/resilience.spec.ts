@@ -32,7 +32,7 @@ test('a half-typed entry outlives a reload and an expired session, and belongs t
   await app.back();
   await app.button('Your profile').click();
   await app.button('Sign out').click();
-  await expect(app.sheet).toContainText('1 draft was never sent');
+  await expect(app.sheet).toContainText('1 draft on this phone will be deleted');
 });
 
 test('a draft saved offline goes up as a draft when the connection returns', async ({ app, fake }) => {
@@ -58,6 +58,23 @@ test('an entry whose reply was lost is found after a reload, and not made twice'
   await expect(app.text('Entry sent for approval')).toBeVisible();
   expect(statusesOf(fake, 'Lost reply')).toEqual(['pending']);
   await expect(app.part('local-draft')).toHaveCount(0);
+});
+
+test('an entry that was created and not submitted is listed once', async ({ app, fake }) => {
+  await app.signIn('accountant');
+  await app.tab('Journal').click();
+  await app.writeEntry('Half way');
+  fake.faults.fail('submitEntry', { status: 500 });
+  await app.button('Submit').click();
+  await expect(app.text('We could not confirm')).toBeVisible();
+  await app.back();
+  await expect(app.part('local-draft')).toContainText('not confirmed');
+  await app.stored();
+  await expect(app.text('Half way')).toHaveCount(1);
+
+  await app.button('Your profile').click();
+  await app.button('Sign out').click();
+  await expect(app.sheet).toContainText('may already be on the server');
 });
 
 test('Retry never submits what was only saved', async ({ app, fake }) => {
@@ -146,6 +163,26 @@ test('offline, what was seen opens, what was not says so, and actions say why th
   await expect(app.text('Offline – as of')).toBeVisible();
   await expect(app.button('Withdraw')).toBeDisabled();
   await expect(app.button('Request leave')).toBeDisabled();
+});
+
+test("the next day, offline, yesterday's screens open under yesterday's dates", async ({ app, fake, page }) => {
+  async function openThisMonth() {
+    await app.tab('Journal').click();
+    await app.button('Date range').click();
+    await app.button('This month').click();
+    await expect(app.part('entry-row').first()).toContainText('21 Jan 2027');
+  }
+  await app.signIn('accountant');
+  await app.row('Net income').waitFor();
+  await openThisMonth();
+  await app.stored();
+  fake.setReachable(false);
+  await page.clock.setSystemTime(new Date('2027-01-22T08:00:00'));
+  await page.reload();
+
+  await expect(app.text('Offline – as of 21 Jan 2027, 10:0')).toBeVisible();
+  await expect(app.text('1 – 21 Jan 2027')).toBeVisible();
+  await openThisMonth();
 });
 
 test('a server error offers Retry and is not offline; a 403 takes the figures away', async ({ app, fake }) => {

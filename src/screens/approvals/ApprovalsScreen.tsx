@@ -28,7 +28,7 @@ export function ApprovalsScreen({ navigation }: ScreenProps<'Approvals'>) {
   const [batch, setBatch] = useState<Entry[]>();
   const chosen = queue?.filter(({ id }) => chosenIds?.has(id)) ?? [];
   const isAllChosen = chosen.length === queue?.length;
-  usePrefetchForReview(queue?.[0]);
+  usePrefetchForReview(batch ? undefined : queue?.[0]);
 
   const onPress = useCallback(
     (listed: Entry) =>

@@ -33,10 +33,11 @@ export function EntryPane({ id, listed, onDecided, onDeleted, children }: Props)
   const rows = useMemo(() => entry && tableRowsOf(entry.lines), [entry]);
   const [wasOvertaken, setOvertaken] = useState(false);
 
-  const deciding = useDecide(({ outcome }, { entry: decided, decision: { action } }) => {
+  const deciding = useDecide(({ outcome }, { entry: decided, decision: { action } }, isOnShow) => {
     setOvertaken(outcome === 'changed');
-    if (outcome !== 'done') return;
-    notify((say) => say(`entry.done.${action}`, { number: decided.number ?? '' }));
+    if (outcome === 'done') notify((say) => say(`entry.done.${action}`, { number: decided.number ?? '' }));
+    else if (!isOnShow) notify((say) => say('common.lastAction', { problem: say('failures.conflict') }));
+    if (outcome !== 'done' || !isOnShow) return;
     if (action === 'delete') onDeleted();
     else if (action !== 'submit') onDecided?.();
   });

@@ -51,13 +51,18 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
   const editor = useEntryEditor(draft, rules, leave);
   const { control, setFocus, setValue } = editor.form;
   const lines = useLineList(editor.form);
+  const lastId = lines.rows.at(-1)?.id;
   const onRemove = lines.rows.length > 2 ? lines.remove : undefined;
 
   const renderRow = useCallback(
-    (_: unknown, index: number) => (
-      <LineCard {...{ control, setFocus, setValue, index, rules, onRemove }} onPickAccount={setPickingFor} />
+    ({ id }: { id: string }, index: number) => (
+      <LineCard
+        {...{ control, setFocus, setValue, index, rules, onRemove }}
+        isLast={id === lastId}
+        onPickAccount={setPickingFor}
+      />
     ),
-    [control, setFocus, setValue, rules, onRemove],
+    [control, setFocus, setValue, rules, onRemove, lastId],
   );
 
   return (

@@ -25,6 +25,7 @@ import { describeAmountProblem } from './problems';
 
 type Props = Pick<UseFormReturn<EntryForm>, 'control' | 'setFocus' | 'setValue'> & {
   index: number;
+  isLast: boolean;
   rules: FormRules;
   onPickAccount(index: number): void;
   onRemove?(index: number): void;
@@ -38,6 +39,7 @@ export const LineCard = memo(function LineCard({
   setFocus,
   setValue,
   index,
+  isLast,
   rules,
   onPickAccount,
   onRemove,
@@ -104,7 +106,7 @@ export const LineCard = memo(function LineCard({
         name={`lines.${index}.description`}
         label={t('entryForm.description')}
         aria-label={t('entryForm.fields.description', { line })}
-        {...movesOnTo(() => setFocus(`lines.${index + 1}.debit`))}
+        {...(!isLast && movesOnTo(() => setFocus(`lines.${index + 1}.debit`)))}
       />
     </Card>
   );

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { checkForm, type FormRules } from '../../domain/entryForm';
+import { checkForm, isUnconfirmed, type FormRules } from '../../domain/entryForm';
 import { useNotify } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
 import { ignore } from '../../lib/tasks';
@@ -83,8 +83,11 @@ export function useEntryEditor(
     if (options.submit && obstacle) return notify((t) => describeObstacle(obstacle, t));
 
     await entryOutbox.keep(draft, typed, { isQueued: !options.submit });
-    if (!entryDrafts.find(draft.id)) return finish((t) => t('drafts.nothingToSave'));
-    if (!input || (!options.submit && !connection.getState().isOnline)) return finish((t) => t('drafts.kept'));
+    const kept = entryDrafts.find(draft.id);
+    if (!kept) return finish((t) => t('drafts.nothingToSave'));
+    // A lost reply also counts as offline, and its Retry must still go and look.
+    const waitsForConnection = !options.submit && !connection.getState().isOnline && !isUnconfirmed(kept);
+    if (!input || waitsForConnection) return finish((t) => t('drafts.kept'));
 
     try {
       const result = await entryOutbox.send(member, draft, input, options);
@@ -96,16 +99,14 @@ export function useEntryEditor(
     }
   });
 
-  const stored = (items: EntryDraft[]) => items.find(({ id }) => id === draft.id);
+  const stored = (items: EntryDraft[]) => items.filter(({ id }) => id === draft.id);
 
   return {
     form,
     sending,
-    isStored: useStore(entryDrafts, ({ items }) => stored(items) !== undefined),
+    isStored: useStore(entryDrafts, ({ items }) => stored(items).length > 0),
     isUnsaved: useStore(entryDrafts, ({ unsavedIds }) => unsavedIds.includes(draft.id)),
-    isUnconfirmed: useStore(entryDrafts, ({ items }) =>
-      Boolean(stored(items)?.attempt ?? stored(items)?.isSubmitUnconfirmed),
-    ),
+    isUnconfirmed: useStore(entryDrafts, ({ items }) => stored(items).some(isUnconfirmed)),
 
     /** In a form that was opened again, it submits only where a submit is known to have been sent. */
     retry: (mayResend: boolean) =>

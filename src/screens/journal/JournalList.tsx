@@ -7,7 +7,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { cleanTyped } from '../../domain/digits';
 import { searchEntries } from '../../domain/entries';
 import type { PeriodChoice } from '../../domain/periods';
-import { useRangeOf, useWording } from '../../hooks/app';
+import { useWording } from '../../hooks/app';
 import { useEntries, useLocalDrafts } from '../../hooks/journal';
 import { useSettled } from '../../hooks/useSettled';
 import { idOfEntry } from '../../services/allEntries';
@@ -27,20 +27,22 @@ type Props = {
 export function JournalList({ status, onStatus, openId, onOpen }: Props) {
   const { t } = useWording();
   const serverSearches = useWorkspace().desk.hasFeature('entry-search');
-  const rangeOf = useRangeOf();
   const [period, setPeriod] = useState<PeriodChoice>('allTime');
   const [typed, setTyped] = useState('');
   const search = useSettled(cleanTyped(typed));
   const localSearch = serverSearches ? '' : search;
 
-  // All time has no end either: an entry can be dated in the future.
-  const entries = useEntries({
-    status,
-    ...(period !== 'allTime' && rangeOf(period)),
-    q: (serverSearches && search) || undefined,
-  });
-  const data = useMemo(() => entries.data && searchEntries(entries.data, localSearch), [entries.data, localSearch]);
-  const showsLocalDrafts = useLocalDrafts().length > 0 && !search && (!status || status === 'draft');
+  const entries = useEntries({ status, period, q: (serverSearches && search) || undefined });
+  const drafts = useLocalDrafts();
+  const showsLocalDrafts = drafts.length > 0 && !search && (!status || status === 'draft');
+
+  const data = useMemo(() => {
+    if (!showsLocalDrafts) return entries.data && searchEntries(entries.data, localSearch);
+    // A draft that is listed as on this phone must not look like a second entry below.
+    return entries.data?.filter(
+      (entry) => entry.status !== 'draft' || !drafts.some(({ remote }) => remote?.id === entry.id),
+    );
+  }, [entries.data, localSearch, showsLocalDrafts, drafts]);
   const renderRow = useCallback(
     (entry: Entry) => <EntryRow entry={entry} isOpen={entry.id === openId} onPress={onOpen} />,
     [openId, onOpen],

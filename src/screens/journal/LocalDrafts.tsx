@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { TwoLines } from '../../components/TwoLines';
 import { useLook } from '../../context/LookContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { checkForm, type FormCheck } from '../../domain/entryForm';
+import { checkForm, isUnconfirmed, type FormCheck } from '../../domain/entryForm';
 import { useStoreWhileShown, useWording } from '../../hooks/app';
 import { useLocalDrafts } from '../../hooks/journal';
 import type { Navigation } from '../../navigation/routes';
@@ -18,7 +18,7 @@ import type { EntryDraft } from '../../types/stored';
 import { describeObstacle } from '../entryForm/problems';
 
 function whyStillHere(draft: EntryDraft, { input, obstacle }: FormCheck, t: TFunction): string {
-  if (draft.attempt || draft.isSubmitUnconfirmed) return t('drafts.unconfirmed');
+  if (isUnconfirmed(draft)) return t('drafts.unconfirmed');
   if (draft.refusal !== null) return draft.refusal || t('failures.refused');
   if (!input && obstacle) return t('drafts.incomplete', { problem: describeObstacle(obstacle, t) });
   return t(draft.isQueued ? 'drafts.queued' : 'drafts.notSent');

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -69,6 +69,13 @@ export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>) {
     finish((say) => say(isEarlier ? 'leave.earlierArrived' : 'leave.sent'));
   });
 
+  // A form that was opened again while its request was on its way has nothing left to send once that arrives.
+  const [wasOpenedInDoubt] = useState(isUnconfirmed);
+  const wasDelivered = wasOpenedInDoubt && !draft && !sending.isRunning;
+  useEffect(() => {
+    if (wasDelivered && !isFinished.current) navigation.goBack();
+  }, [wasDelivered, navigation]);
+
   function discard(): void {
     leaveOutbox.discard(company.id).catch(ignore);
     finish((say) => say('drafts.discarded'));
@@ -76,8 +83,8 @@ export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>) {
 
   function pickStart(day: string): void {
     setValue('startDate', day);
-    // Until the user has picked an end, it follows the start.
-    if (typed.endDate === typed.startDate) setValue('endDate', day);
+    // The end follows the start until the user has picked one, and is never left behind it.
+    if (typed.endDate === typed.startDate || typed.endDate < day) setValue('endDate', day);
   }
 
   return (

@@ -86,6 +86,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
       }}
       read={{ ...current, data: rows }}
       renderRow={renderRow}
+      firstRows={6}
       above={
         <>
           <PeriodField value={period} isAsOf={isAsOf} range={covered ?? range} onChange={setPeriod} />

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { isUnconfirmed } from '../../domain/entryForm';
 import { ConfirmModal } from '../../modals/ConfirmModal';
 
 export function SignOutButton() {
@@ -12,6 +13,9 @@ export function SignOutButton() {
   const { desk } = useWorkspace();
   const [isAsking, setAsking] = useState(false);
   const unsent = desk.countUnsent();
+  const isAnyInDoubt =
+    desk.entryDrafts.getState().items.some(isUnconfirmed) ||
+    desk.leaveDrafts.getState().items.some(({ attempt }) => attempt);
 
   return (
     <>
@@ -26,6 +30,7 @@ export function SignOutButton() {
           onClose={() => setAsking(false)}
         >
           {unsent > 0 && <Callout tone="warning" message={t('settings.unsentDrafts', { count: unsent })} />}
+          {isAnyInDoubt && <Callout tone="warning" message={t('settings.unconfirmedDrafts')} />}
         </ConfirmModal>
       )}
     </>

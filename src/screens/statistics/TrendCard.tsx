@@ -45,12 +45,14 @@ export const TrendCard = memo(function TrendCard({ revenue, asOf }: { revenue: M
               <Directed direction="ltr" style={flow.row}>
                 <IconButton
                   icon={ChevronLeft}
+                  repeats
                   label={t('statistics.earlierMonth')}
                   disabled={chosen === 0}
                   onPress={() => choose(chosen - 1)}
                 />
                 <IconButton
                   icon={ChevronRight}
+                  repeats
                   label={t('statistics.laterMonth')}
                   disabled={chosen === points.length - 1}
                   onPress={() => choose(chosen + 1)}

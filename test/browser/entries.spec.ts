@@ -161,6 +161,24 @@ test('an entry of 200 lines is edited at both ends and keeps all that lies betwe
   expect(entriesWith(fake, 'Long allocation')[0].lines).toMatchObject(lines.slice(1, -1));
 });
 
+test('the journal keeps its filter and search while the user is on another tab, in another language', async ({
+  app,
+  page,
+}) => {
+  await app.signIn('accountant');
+  await app.tab('Journal').click();
+  await app.button('Pending').click();
+  await app.field('Search entries').fill('courier');
+  await app.tab('Dashboard').click();
+  await app.option('YTD').click();
+  await app.button('Switch language').click();
+  await app.stored();
+
+  await page.getByRole('tab', { name: 'القيود' }).click();
+  await expect(app.button('بانتظار الاعتماد، محدد')).toBeVisible();
+  await expect(app.part('entry-row')).toHaveText([/Courier.*بانتظار الاعتماد/, /Courier.*بانتظار الاعتماد/]);
+});
+
 test('the journal scrolls on past its first pages, and takes a date range', async ({ app, page }) => {
   await app.signIn('accountant');
   await app.tab('Journal').click();

@@ -100,6 +100,17 @@ const throughMe: Leg = async (app, stop) => {
   await stop('settings');
   await button(t('settings.signOut')).click();
   await stop('sign-out');
+  await button(t('common.cancel')).click();
+};
+
+/** In a browser, a confirmation stands in for the phone's biometrics. The one after the reload is dismissed. */
+const throughLock: Leg = async ({ t, page, button }, stop) => {
+  page.once('dialog', (dialog) => void dialog.accept());
+  await page.getByRole('switch').click();
+  await page.getByRole('switch', { checked: true }).waitFor();
+  await page.reload();
+  await button(t('lock.unlock')).waitFor();
+  await stop('lock');
 };
 
 /** Opens every screen and sheet once, from Sign-in on, and calls `visit` on each when it has loaded. */
@@ -116,5 +127,5 @@ export async function tour(app: Driver, visit: Visit): Promise<void> {
   await stop('choose-company');
   await app.row('SAR', app.sheet).click();
   await app.tab('Dashboard').waitFor();
-  for (const leg of [throughJournal, throughReports, throughMe]) await leg(app, stop);
+  for (const leg of [throughJournal, throughReports, throughMe, throughLock]) await leg(app, stop);
 }

@@ -31,8 +31,12 @@ export function DashboardScreen({ navigation }: TabProps<'Dashboard'>) {
   const { dashboard, range } = useDashboard(period);
   const { earlier, earlierRange } = useEarlierFigures(period, range);
   const prepareJournal = useCallback(
-    (workspace: Workspace) =>
-      prefetchJournal(workspace).then(() => navigation.isFocused() && navigation.preload('Journal')),
+    async (workspace: Workspace) => {
+      await prefetchJournal(workspace);
+      // Preloading replaces a tab's parameters, and the journal's hold its filter.
+      const isInUse = navigation.getState().routes.some(({ name, params }) => name === 'Journal' && params);
+      if (navigation.isFocused() && !isInUse) navigation.preload('Journal');
+    },
     [navigation],
   );
   useFetchAhead(dashboard.data !== undefined, prepareJournal);

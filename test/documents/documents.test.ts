@@ -82,7 +82,7 @@ test("a payslip on paper embeds its font, runs right to left in Arabic and keeps
     'نورة',
     'ديسمبر ٢٠٢٦',
     'الأساسي',
-    'KWD ٨٥٠٫٠٠٠',
+    'KWD ٨٥٠<small>٫٠٠٠</small>',
     'مجموع البنود KWD ٩٠٠٫٠٠٠',
   ]) {
     expect(visible(html)).toContain(part);

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, space } from '../theme';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { TwoLines } from './TwoLines';
 
 type Props = FieldProps & {
   name: string;
@@ -28,16 +28,13 @@ export function PickerField({ name, icon, value, detail, isEmpty = false, onPres
         style={box}
       >
         {icon && <Glyph icon={icon} color="muted" />}
-        <View style={styles.value}>
-          <Text color={isEmpty ? 'muted' : 'text'} bold={!isEmpty}>
-            {value}
-          </Text>
-          {detail ? (
-            <Text size="caption" color="muted">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
+        <TwoLines
+          title={value}
+          detail={detail}
+          color={isEmpty ? 'muted' : 'text'}
+          bold={!isEmpty}
+          style={styles.value}
+        />
         <Glyph icon={ChevronDown} color="muted" size={sizes.smallIcon} />
       </Tappable>
     </FieldFrame>

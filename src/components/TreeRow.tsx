@@ -7,7 +7,7 @@ import { sizes, space } from '../theme';
 import { flow } from './flow';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { TwoLines } from './TwoLines';
 
 type Props = {
   name: string;
@@ -39,16 +39,7 @@ export function TreeRow({ name, code, depth, isOpen, onToggle, onFollow, footnot
   ];
   const figures = [flow.trail, styles.figures];
   const Leading = onFollow ? Tappable : View;
-  const label = (
-    <View style={flow.lead}>
-      <Text bold={isGroup}>{name}</Text>
-      {code ? (
-        <Text size="caption" color="muted">
-          {code}
-        </Text>
-      ) : null}
-    </View>
-  );
+  const label = <TwoLines title={name} detail={code} bold={isGroup} />;
 
   if (!isGroup) {
     return (

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { CHART_FRESH_FOR_MS } from '../config/limits';
 import { useWorkspace, type Workspace } from '../context/WorkspaceContext';
 import { accountsById } from '../domain/chart';
@@ -30,7 +29,7 @@ export const useChart = (enabled = true) => useRead(chartSource(useWorkspace()),
 
 export function useAccountLookup(enabled = true) {
   const chart = useChart(enabled);
-  return { ...chart, data: useMemo(() => chart.data && accountsById(chart.data), [chart.data]) };
+  return { ...chart, data: chart.data && accountsById(chart.data) };
 }
 
 export function useAccount(id: string, enabled = true) {

@@ -1,3 +1,4 @@
+import { languageOf } from '../i18n/format';
 import type { AppServices } from '../services/appServices';
 import type { Locale } from '../types/locale';
 import { createAppLock, type Presence } from './appLock';
@@ -12,7 +13,7 @@ export function createRuntime(services: AppServices) {
   const { device } = services;
   const notices = createNotices();
   const preferences = createPreferences(device.storage, () => notices.show((t) => t('failures.storage')));
-  const session = createSession(services, () => (locale() === 'en' ? 'en' : 'ar'));
+  const session = createSession(services, () => languageOf(locale()));
   const appLock = createAppLock(device.now);
   let wasInBackground = false;
   let systemLanguage = device.systemLanguage();

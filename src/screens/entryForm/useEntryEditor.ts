@@ -5,6 +5,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { checkForm, isUnconfirmed, type FormRules } from '../../domain/entryForm';
 import { useNotify } from '../../hooks/app';
 import { useAction } from '../../hooks/useAction';
+import { isSameJson } from '../../lib/json';
 import { ignore } from '../../lib/tasks';
 import type { SendResult } from '../../stores/entryOutbox';
 import type { UploadOptions } from '../../stores/entryUpload';
@@ -50,7 +51,7 @@ export function useEntryEditor(
 
   const keepTyped = useEffectEvent(() => {
     const typed = readForm();
-    const isChanged = JSON.stringify(typed) !== JSON.stringify((entryDrafts.find(draft.id) ?? draft).form);
+    const isChanged = !isSameJson(typed, (entryDrafts.find(draft.id) ?? draft).form);
     if (isChanged && !isFinished.current) entryOutbox.keep(draft, typed).catch(ignore);
   });
 
